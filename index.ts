@@ -1,0 +1,4 @@
+import { createNativePlatform } from '@/platform/native/createNativePlatform';
+import { registerApp } from '@/registerApp';
+
+registerApp(createNativePlatform());

@@ -1,0 +1,9 @@
+import type { CoreServices } from '../core/coreServices';
+
+export interface SessionService {
+  startBackgroundWork(): () => void;
+}
+
+export async function createSessionService(core: CoreServices): Promise<SessionService> {
+  return { startBackgroundWork: () => () => {} };
+}
