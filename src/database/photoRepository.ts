@@ -105,3 +105,17 @@ export async function updateDecisions(
     [decidedAt, JSON.stringify(changes)],
   );
 }
+
+export async function updatePhotoOrder(
+  transaction: SqlTransaction,
+  photos: readonly Pick<NewPhoto, 'id' | 'sortIndex' | 'sceneIndex'>[],
+): Promise<void> {
+  const changes = photos.map(({ id, sortIndex, sceneIndex }) => ({ id, sortIndex, sceneIndex }));
+  await transaction.runStatement(
+    `UPDATE photos SET
+       sort_index = change.value ->> 'sortIndex', scene_index = change.value ->> 'sceneIndex'
+     FROM json_each(?) AS change
+     WHERE photos.id = change.value ->> 'id'`,
+    [JSON.stringify(changes)],
+  );
+}

@@ -49,3 +49,30 @@ export async function updateProjectTimestamp(
     projectId,
   ]);
 }
+
+export async function updateProjectTitle(
+  transaction: SqlTransaction,
+  projectId: string,
+  title: string,
+): Promise<void> {
+  await transaction.runStatement('UPDATE projects SET title = ? WHERE id = ?', [title, projectId]);
+}
+
+export async function updateTargetCount(
+  transaction: SqlTransaction,
+  projectId: string,
+  targetCount: number | null,
+): Promise<void> {
+  await transaction.runStatement('UPDATE projects SET target_count = ? WHERE id = ?', [
+    targetCount,
+    projectId,
+  ]);
+}
+
+/** Cascades to the project's photos, hints, history, share and feedback. */
+export async function deleteProjectRow(
+  transaction: SqlTransaction,
+  projectId: string,
+): Promise<void> {
+  await transaction.runStatement('DELETE FROM projects WHERE id = ?', [projectId]);
+}
