@@ -43,7 +43,7 @@ export async function createServices(
     session,
     sharing,
     pro,
-    projects: await createProjectService(core, sharing),
+    projects: createProjectService(core, sharing),
     joinedReviews: await createJoinedReviewService(core),
     deviceAnalysis: await createDeviceAnalysisService(core),
     cloudAnalysis: await createCloudAnalysisService(core, session, pro),
