@@ -1,4 +1,12 @@
-export type * from './faceModel';
-export type * from './pixelImage';
-export * from './blur';
-export * from './hintReason';
+export { BLURRY_SCORE_THRESHOLD, computeBlurScore, isBlurry } from './blur';
+export { measurePhotoOnDevice } from './devicePipeline';
+export * from './faces/faceModel';
+export { ANALYSIS_LONG_EDGE } from './frameMeasurement';
+export { computeHammingDistance, parseHash } from './hammingDistance';
+export { deriveHints } from './hints/deriveHints';
+export type * from './hints/hint';
+export * from './hints/hintReason';
+export { MAX_SIMILAR_HASH_DISTANCE } from './hints/similarGroups';
+export * from './measurements';
+export { computePerceptualHash } from './perceptualHash';
+export type { PixelImage, PixelSize, PixelSource } from './pixelImage';

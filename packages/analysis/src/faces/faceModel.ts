@@ -1,3 +1,5 @@
+export const FACE_INPUT_SIZE = 192;
+
 export interface FaceModelOutput {
   /** 16 values for each of the 48×48 anchors. */
   regressors: Float32Array;

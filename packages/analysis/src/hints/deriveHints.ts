@@ -1,0 +1,55 @@
+import type { PhotoMeasurements } from '../measurements';
+import { findDefect } from './defects';
+import { rankGroup } from './groupRanking';
+import type { DerivedHint, MeasuredPhoto, Recommendation } from './hint';
+import { findSimilarGroups } from './similarGroups';
+
+function recommendUngroupedPhoto(measurements: PhotoMeasurements): Recommendation {
+  const defect = findDefect(measurements);
+  if (defect) {
+    return { suggestion: 'skip', reason: defect };
+  }
+  if (measurements.source === 'cloud') {
+    // A kiss, a laugh and a downward gaze measure like a blink, so closed eyes alone never skip.
+    if (measurements.closedEyeFaceCount > 0) {
+      return { suggestion: 'none', reason: 'closed_eyes' };
+    }
+    if (measurements.faceCount > 0 && measurements.smilingFaceCount === measurements.faceCount) {
+      return { suggestion: 'keep', reason: 'everyone_smiling' };
+    }
+  }
+  return { suggestion: 'none', reason: null };
+}
+
+function createUngroupedHint({ photoId, measurements }: MeasuredPhoto): DerivedHint {
+  return {
+    photoId,
+    source: measurements.source,
+    blurScore: measurements.blurScore,
+    faceCount: measurements.faceCount,
+    similarGroup: null,
+    similarGroupSize: 0,
+    rankInGroup: null,
+    ...recommendUngroupedPhoto(measurements),
+  };
+}
+
+function createGroupHints(group: readonly MeasuredPhoto[]): DerivedHint[] {
+  return rankGroup(group).map(({ photo, recommendation }, rankInGroup) => ({
+    ...createUngroupedHint(photo),
+    similarGroup: group[0]!.photoId,
+    similarGroupSize: group.length,
+    rankInGroup,
+    ...recommendation,
+  }));
+}
+
+/**
+ * Returns one hint for each photo of a project, in the order of `photos`. A photo's hint does not
+ * depend on that order. Device and cloud measurements may be mixed.
+ */
+export function deriveHints(photos: readonly MeasuredPhoto[]): DerivedHint[] {
+  const groupHints = findSimilarGroups(photos).flatMap(createGroupHints);
+  const hintsByPhotoId = new Map(groupHints.map((hint) => [hint.photoId, hint]));
+  return photos.map((photo) => hintsByPhotoId.get(photo.photoId) ?? createUngroupedHint(photo));
+}

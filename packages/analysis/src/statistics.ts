@@ -1,0 +1,14 @@
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Interpolates linearly between ranks. `fraction` is 0 to 1. Returns 0 for empty `values`. */
+export function computeQuantile(values: readonly number[], fraction: number): number {
+  if (values.length === 0) {
+    return 0;
+  }
+  const sorted = [...values].sort((a, b) => a - b);
+  const rank = fraction * (sorted.length - 1);
+  const lower = sorted[Math.floor(rank)]!;
+  return lower + (sorted[Math.ceil(rank)]! - lower) * (rank % 1);
+}
