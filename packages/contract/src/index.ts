@@ -1,3 +1,16 @@
-export * from './limits';
+export * from './auth';
 export * from './errors';
+export * from './inputs';
+export * from './invitation';
 export * from './language';
+export * from './limits';
+export * from './notes';
+export * from './photos';
+export * from './previews';
+export * from './primitives';
+export * from './results';
+export * from './reviewers';
+export * from './shares';
+export * from './state';
+export { countCharacters, normalizeCode } from './text';
+export * from './votes';

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+/** A UUID, in lower case after parsing. */
+export const idSchema = z.guid().toLowerCase();
+
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = z.int();
+
+export const indexSchema = z.int32().min(0);
+
+/** The first round is 1. */
+export const roundNumberSchema = z.int32().min(1);
