@@ -10,3 +10,5 @@ export { MAX_SIMILAR_HASH_DISTANCE } from './hints/similarGroups';
 export * from './measurements';
 export { computePerceptualHash } from './perceptualHash';
 export type { PixelImage, PixelSize, PixelSource } from './pixelImage';
+export { measurePhotoInCloud } from './cloudPipeline';
+export type { LandmarkModel } from './faces/expression';
