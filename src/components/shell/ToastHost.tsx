@@ -1,0 +1,83 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { Icon, Text, TextLink } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOverlayStore } from '@/hooks/useOverlayStore';
+import { useTabBarPadding } from '@/hooks/useTabBarLayout';
+import { useTranslation } from '@/i18n';
+import { COLORS, ColorSchemeContext, FLOATING_SHADOW, RADII, SPACING } from '@/theme';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+/** Shows the current toast, dark in either appearance, above the tab bar or the screen's footer. */
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const overlayStore = useOverlayStore();
+  const { toast, footerHeight } = useStore(overlayStore);
+  const bottom = Math.max(useTabBarPadding(), footerHeight + SPACING.sm);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const durationMs =
+      toast.onUndo || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeoutId = setTimeout(() => overlayStore.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast, overlayStore]);
+
+  function handleUndo(): void {
+    overlayStore.setState({ toast: null });
+    toast?.onUndo?.();
+  }
+
+  return (
+    <ColorSchemeContext value="dark">
+      <KeyboardStickyView pointerEvents="box-none" style={[styles.host, { bottom }]}>
+        {toast && (
+          <Animated.View
+            role="status"
+            entering={FadeInDown.duration(200)}
+            exiting={FadeOut.duration(150)}
+            style={[styles.toast, !toast.onUndo && styles.passThrough]}
+          >
+            {toast.tone === 'success' && (
+              <Icon name="checkmark-circle" size={20} color="keepText" />
+            )}
+            {toast.tone === 'danger' && <Icon name="alert-circle" size={20} color="dangerText" />}
+            <Text variant="small" weight="medium" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.onUndo && (
+              <TextLink label={t('common.undo')} size="small" onPress={handleUndo} />
+            )}
+          </Animated.View>
+        )}
+      </KeyboardStickyView>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1,
+    borderColor: COLORS.dark.border,
+    borderRadius: RADII.cover,
+    backgroundColor: COLORS.dark.fill,
+    boxShadow: FLOATING_SHADOW,
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,5 @@
+export * from './createTranslator';
+export * from './errorMessages';
+export type { Translate, TranslationKey } from './messageTypes';
+export { resolveLocale } from './resolveLocale';
+export * from './useTranslation';

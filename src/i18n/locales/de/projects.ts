@@ -1,0 +1,3 @@
+import type { Translations } from '../../messageTypes';
+
+export const projectsMessages: Translations['projects'] = {};

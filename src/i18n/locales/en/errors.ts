@@ -1,0 +1,76 @@
+export const errorsMessages = {
+  unknown: 'Something went wrong. Please try again.',
+  loadFailedTitle: 'This didn’t load',
+  noConnectionTitle: 'No connection',
+  startup: {
+    title: 'Shortroll couldn’t start',
+    message: 'Your photos are safe. Check that your phone has free storage, then try again.',
+  },
+  render: {
+    title: 'Something went wrong',
+    message: 'Your photos and decisions are safe. Try again, or close and reopen Shortroll.',
+  },
+  notFound: {
+    title: 'This page doesn’t exist',
+    message:
+      'The link may be incomplete. If someone invited you, you can join with their review code.',
+    openProjects: 'Go to Projects',
+    enterCode: 'Enter a code',
+  },
+  input: {
+    required: 'This can’t be empty.',
+    too_long: 'Use %{maxLength} characters or fewer.',
+    invalid_characters: 'This contains a character that can’t be saved. Try typing it again.',
+    invalid_email: 'Enter an email address like name@example.com.',
+    invalid_code: 'That doesn’t look like a complete code. Check it and try again.',
+    out_of_range: 'That number is too high or too low.',
+  },
+  preview: {
+    permission_denied:
+      'Shortroll can’t open your photos. Allow photo access in your phone’s settings.',
+    out_of_space: 'Your phone is out of storage. Free up some space and try again.',
+    unreadable: 'This photo can’t be read.',
+  },
+  api: {
+    network_error: 'Can’t reach Shortroll. Check your connection and try again.',
+    timeout: 'That took too long. Check your connection and try again.',
+    unexpected_response:
+      'We got an unexpected reply. If this Wi-Fi needs a login, complete it and try again.',
+    invalid_request: 'That couldn’t be sent. Check what you entered, or update the app.',
+    unauthorized: 'You’ve been signed out. Sign in again to continue.',
+    forbidden: 'You don’t have permission to do that in this review.',
+    not_found: 'We couldn’t find that. It may have been deleted.',
+    conflict: 'Something changed in the meantime. Go back and try again.',
+    payload_too_large: 'That’s too much to send at once. Try with fewer photos.',
+    rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+    internal_error: 'Something went wrong on our side. Try again in a moment.',
+    database_unavailable: 'Shortroll is briefly unavailable. Try again in a moment.',
+    storage_unavailable: 'Previews are briefly unavailable. Try again in a moment.',
+    mail_unavailable: 'We couldn’t send the email. Check the address and try again in a moment.',
+    invalid_sign_in_code: 'That code isn’t right. Check the newest email and try again.',
+    sign_in_code_expired: 'That code has expired. Ask for a new one.',
+    too_many_attempts: 'Too many attempts. Wait a little, then ask for a new code.',
+    closed: 'This review is closed. Ask the host to reopen it.',
+    invitation_not_found:
+      'We couldn’t find that review. Check the code, or ask the host for a new link.',
+    review_full: 'This review is full. Ask the host to make room for you.',
+    join_rate_limited: 'Too many wrong codes. Use the invitation link instead, or try again later.',
+    preview_not_jpeg: 'A preview was in a format we can’t use. Try again.',
+    preview_too_large: 'A preview was too large to upload. Try again without that photo.',
+    preview_corrupt: 'A preview arrived damaged. Try again.',
+    previews_missing: 'Some previews haven’t arrived yet. Resume the upload to finish.',
+    storage_quota_exceeded: 'Your cloud storage is full. Close an older review to make room.',
+    note_limit_reached: 'You’ve reached the note limit for this review.',
+    pro_required: 'This needs Shortroll Pro.',
+    invalid_access_code: 'That access code isn’t valid. Check it and try again.',
+    code_limit_reached: 'Code limit reached. This code can’t unlock any more phones.',
+    invalid_receipt: 'We couldn’t confirm this purchase with the store. Try Restore.',
+    receipt_refunded: 'This purchase was refunded, so it no longer unlocks Pro.',
+    receipt_pending: 'Your payment is still pending. Pro unlocks when it goes through.',
+    receipt_already_used:
+      'This purchase belongs to another account. Sign in with the email you used to buy it.',
+    purchases_unavailable: 'We can’t confirm purchases right now. If you paid, use Restore later.',
+    ai_quota_exceeded:
+      'You’ve reached today’s limit for cloud review. Try again tomorrow, or use on-device review.',
+  },
+};
