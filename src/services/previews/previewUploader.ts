@@ -14,8 +14,7 @@ export interface PreviewUploadRequest {
   token: string;
   signal: AbortSignal;
   getUploadUrl(photoId: string): string;
-  /** Called once for each photo that was uploaded or found unreadable. */
-  onPhotoProcessed(photoId: string): void;
+  onPhotoProcessed(photoId: string, outcome: 'uploaded' | 'unreadable'): void | Promise<void>;
 }
 
 export interface PreviewUploader {
@@ -87,10 +86,10 @@ export function createPreviewUploader(
         const { signal } = controller;
         const isUploaded = !signal.aborted && (await uploadPreview(photo, { ...request, signal }));
         if (isUploaded) {
-          request.onPhotoProcessed(photo.id);
+          await request.onPhotoProcessed(photo.id, 'uploaded');
         } else if (!signal.aborted) {
           unreadablePhotoIds.push(photo.id);
-          request.onPhotoProcessed(photo.id);
+          await request.onPhotoProcessed(photo.id, 'unreadable');
         }
       }
 

@@ -1,0 +1,29 @@
+import type { SqlReader, SqlTransaction } from './database';
+
+/** Returns the ids of the shares to delete on the server. A null `hostUserId` means any account. */
+export async function listShareDeletions(
+  reader: SqlReader,
+  hostUserId: string | null,
+): Promise<string[]> {
+  const rows = await reader.queryRows<{ shareId: string }>(
+    'SELECT share_id AS shareId FROM share_deletions WHERE host_user_id = ifnull(?, host_user_id)',
+    [hostUserId],
+  );
+  return rows.map((row) => row.shareId);
+}
+
+/** For a share that the server no longer has: removes it and its queued deletion. */
+export async function purgeShare(transaction: SqlTransaction, shareId: string): Promise<void> {
+  await transaction.runStatement('DELETE FROM shares WHERE id = ?', [shareId]);
+  await transaction.runStatement('DELETE FROM share_deletions WHERE share_id = ?', [shareId]);
+}
+
+export async function purgeAccountShares(
+  transaction: SqlTransaction,
+  hostUserId: string,
+): Promise<void> {
+  await transaction.runStatement('DELETE FROM shares WHERE host_user_id = ?', [hostUserId]);
+  await transaction.runStatement('DELETE FROM share_deletions WHERE host_user_id = ?', [
+    hostUserId,
+  ]);
+}
