@@ -36,7 +36,7 @@ export async function createServices(
 ): Promise<Services> {
   const core = await createCoreServices(platform, getTime);
   const session = await createSessionService(core);
-  const sharing = await createSharingService(core, session);
+  const sharing = createSharingService(core, session);
   const pro = await createProService(core, session);
   return {
     ...core,
