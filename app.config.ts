@@ -91,6 +91,8 @@ export const baseConfig: ExpoConfig = {
         photosPermission: englishStrings.ios.NSPhotoLibraryUsageDescription,
         savePhotosPermission: false,
         granularPermissions: ['photo'],
+        // Without it, Android removes the GPS tags from originals that the app exports.
+        isAccessMediaLocationEnabled: true,
         preventAutomaticLimitedAccessAlert: true,
       },
     ],

@@ -1,6 +1,6 @@
 /**
  * A path relative to the app's storage, because the absolute path changes when iOS updates the
- * app. The operating system may empty `cache/` at any time.
+ * app. The operating system may empty `cache/` at any time, and iOS backs up `documents/`.
  */
 export type FilePath = `${'cache' | 'documents'}/${string}`;
 

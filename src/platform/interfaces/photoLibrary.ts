@@ -29,7 +29,7 @@ export interface AssetQuery {
 
 export interface SystemPickerResult {
   assets: LibraryAsset[];
-  /** Picked photos for which the system returned no asset id. */
+  /** Picked photos that have no asset id, or that limited access excludes. */
   unidentifiedCount: number;
 }
 
@@ -44,6 +44,7 @@ export interface PhotoLibrary {
   openSystemSettings(): Promise<void>;
   /** Returns the function that removes `listener`. */
   addChangeListener(listener: () => void): () => void;
+  /** Returns none under limited access on iOS. */
   listAlbums(): Promise<LibraryAlbum[]>;
   /** Lists images, newest first. */
   listAssets(query: AssetQuery): Promise<LibraryAsset[]>;
@@ -53,7 +54,10 @@ export interface PhotoLibrary {
   getDisplayUri(assetId: string, size: 'thumbnail' | 'full'): string;
   /** Returns the original's URI for `FileStore.openReader`. May download an iCloud original. */
   getOriginalUri(assetId: string): Promise<string>;
-  /** Android cannot create an empty album, so the first asset is required. */
+  /**
+   * Android cannot create an empty album, so the first asset is required. There the title becomes a
+   * directory name, and an existing directory is reused. Rejects under limited access on iOS.
+   */
   createAlbum(title: string, firstAssetId: string): Promise<LibraryAlbum>;
   /** Adds references on iOS and copies, with new asset ids, on Android. */
   addAssetsToAlbum(albumId: string, assetIds: string[]): Promise<void>;

@@ -1,0 +1,42 @@
+import * as ExpoClipboard from 'expo-clipboard';
+import * as ExpoHaptics from 'expo-haptics';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Clipboard, HapticEffect, Haptics, ShareSheet } from '@/platform';
+
+import { getFileUri } from './filePaths';
+
+const HAPTIC_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
+  selection: () => ExpoHaptics.selectionAsync(),
+  impact: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light),
+  success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+  error: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
+};
+
+export function createShareSheet(): ShareSheet {
+  return {
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    shareFile: (path, mimeType) => shareAsync(getFileUri(path), { mimeType }),
+  };
+}
+
+export function createClipboard(): Clipboard {
+  return {
+    getText: () => ExpoClipboard.getStringAsync(),
+    async setText(text) {
+      await ExpoClipboard.setStringAsync(text);
+    },
+  };
+}
+
+export function createHaptics(): Haptics {
+  return {
+    playEffect(effect) {
+      // A failed effect must not fail the action that it accompanies.
+      HAPTIC_PLAYERS[effect]().catch(() => {});
+    },
+  };
+}
