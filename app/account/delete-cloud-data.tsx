@@ -1,0 +1,1 @@
+export { DeleteCloudDataScreen as default } from '@/components/account/DeletionScreen';

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle, Text, type IconName } from '@/components/ui';
+import { SPACING } from '@/theme';
+
+interface StepHeadingProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+export function StepHeading({ icon, title, message }: StepHeadingProps): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <IconCircle icon={icon} size={56} color="accentText" background="accentFill" />
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  title: { marginTop: SPACING.sm },
+});
