@@ -9,7 +9,7 @@ export interface ProjectSummary {
   skipCount: number;
   /** The first kept photo, otherwise the first undecided one, otherwise the first one. */
   coverAssetId: string;
-  /** Null when the project has no share. */
+  /** Null until the server has confirmed a share. */
   shareStatus: 'uploading' | 'active' | 'revoked' | 'expired' | null;
   reviewerCount: number;
 }
@@ -36,7 +36,8 @@ export function listProjectSummaries(
        iif(shares.status = 'active' AND shares.expires_at <= ?, 'expired', shares.status)
          AS shareStatus,
        (SELECT count(*) FROM reviewers WHERE reviewers.project_id = projects.id) AS reviewerCount
-     FROM projects LEFT JOIN shares ON shares.project_id = projects.id`,
+     FROM projects
+     LEFT JOIN shares ON shares.project_id = projects.id AND shares.code IS NOT NULL`,
     [currentTime],
   );
 }

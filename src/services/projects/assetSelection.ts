@@ -11,6 +11,8 @@ export interface AssetSelection {
   projectAssetIds: ReadonlySet<string>;
   /** The largest selection that keeps the project within `MAX_PHOTOS_PER_PROJECT`. */
   capacity: number;
+  /** Whether `selectAssets(assets)` would add to the selection. */
+  canSelectAny(assets: readonly LibraryAsset[]): boolean;
   /** Selects `assets` in order, up to `capacity`. Returns false when some did not fit. */
   selectAssets(assets: readonly LibraryAsset[]): boolean;
   deselectAssets(assets: readonly LibraryAsset[]): void;
@@ -44,6 +46,14 @@ export function createAssetSelection(
     capacity,
     listSelectedAssets,
     deselectAssets,
+
+    canSelectAny(assets) {
+      const { assetsById } = store.getState();
+      return (
+        assetsById.size < capacity &&
+        assets.some(({ id }) => !assetsById.has(id) && !projectAssetIds.has(id))
+      );
+    },
 
     selectAssets(assets) {
       const assetsById = new Map(store.getState().assetsById);

@@ -12,6 +12,7 @@ export interface DayRange {
 }
 
 export const DAY_RANGE_PRESETS = [
+  'anyDate',
   'today',
   'yesterday',
   'lastWeekend',
@@ -25,10 +26,11 @@ function createDayRange(firstTime: Date | number, lastTime: Date | number): DayR
   return { firstDay: startOfDay(firstTime).getTime(), lastDay: startOfDay(lastTime).getTime() };
 }
 
-export function getPresetRanges(currentTime: number): Record<DayRangePreset, DayRange> {
+export function getPresetRanges(currentTime: number): Record<DayRangePreset, DayRange | null> {
   const yesterday = subDays(currentTime, 1);
   const lastSunday = previousSunday(currentTime);
   return {
+    anyDate: null,
     today: createDayRange(currentTime, currentTime),
     yesterday: createDayRange(yesterday, yesterday),
     lastWeekend: createDayRange(previousSaturday(lastSunday), lastSunday),

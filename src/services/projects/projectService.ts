@@ -1,4 +1,4 @@
-import { MAX_PHOTOS_PER_PROJECT } from '@shortroll/contract';
+import { MAX_PHOTOS_PER_PROJECT, titleSchema } from '@shortroll/contract';
 
 import type { SqlTransaction } from '@/database/database';
 import { insertPhotos, listProjectPhotos, updatePhotoOrder } from '@/database/photoRepository';
@@ -72,12 +72,17 @@ export function createProjectService(
       return writeChange(transaction);
     });
     await projectStores.refreshProject(projectId);
+    void sharing.flushOutbox();
     return result;
   }
 
   return {
     async createProject(title, assets) {
-      const project = { id: platform.createUuid(), title: title.trim(), createdAt: getTime() };
+      const project = {
+        id: platform.createUuid(),
+        title: titleSchema.parse(title),
+        createdAt: getTime(),
+      };
       await database.runTransaction(async (transaction) => {
         await insertProject(transaction, project);
         await insertAssets(transaction, project.id, assets);
@@ -90,7 +95,7 @@ export function createProjectService(
 
     renameProject: (projectId, title) =>
       changeProject(projectId, (transaction) =>
-        updateProjectTitle(transaction, projectId, title.trim()),
+        updateProjectTitle(transaction, projectId, titleSchema.parse(title)),
       ),
 
     async setTargetCount(projectId, targetCount) {
@@ -103,8 +108,10 @@ export function createProjectService(
     },
 
     async deleteProject(projectId) {
+      // A trigger on the cascaded share row queues the cloud deletion in this transaction.
       await database.runTransaction((transaction) => deleteProjectRow(transaction, projectId));
       projectStores.evictStore(projectId);
+      sharing.handleProjectDeleted(projectId);
     },
   };
 }

@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/ui';
+import { useAccount } from '@/hooks/account/useAccount';
+import { usePendingDeletionCount } from '@/hooks/share/usePendingDeletionCount';
+import { useTranslation } from '@/i18n';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+
+export function PendingDeletionNotice(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isSignedIn = useAccount() !== null;
+  const count = usePendingDeletionCount();
+  const signInAction = {
+    label: t('projects.deletion.signIn'),
+    onPress: () => router.navigate('/sign-in'),
+  };
+
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={t('projects.deletion.pendingTitle', { count })}
+      message={t(
+        isSignedIn ? 'projects.deletion.pendingMessage' : 'projects.deletion.signInMessage',
+      )}
+      action={isSignedIn ? undefined : signInAction}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.lg },
+});

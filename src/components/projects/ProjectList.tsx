@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { useProjectRefresh } from '@/hooks/projects/useProjectRefresh';
+import { useTabBarPadding } from '@/hooks/useTabBarLayout';
+import type { ProjectListItem } from '@/services/projects/projectList';
+import { useTheme } from '@/theme';
+
+import { PendingDeletionNotice } from './PendingDeletionNotice';
+import type { ProjectOverlay } from './ProjectOverlays';
+import { SwipeableProjectCard } from './SwipeableProjectCard';
+
+interface ProjectListProps {
+  items: ProjectListItem[];
+  onOpenOverlay: (overlay: ProjectOverlay) => void;
+}
+
+export function ProjectList({ items, onOpenOverlay }: ProjectListProps): ReactNode {
+  const { colors } = useTheme();
+  const paddingBottom = useTabBarPadding();
+  const refresh = useProjectRefresh();
+
+  return (
+    <Animated.FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <SwipeableProjectCard item={item} onOpenOverlay={onOpenOverlay} />}
+      ListHeaderComponent={<PendingDeletionNotice />}
+      itemLayoutAnimation={LinearTransition}
+      initialNumToRender={4}
+      windowSize={5}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isPending}
+          tintColor={colors.textSecondary}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.surface}
+          onRefresh={refresh.runAction}
+        />
+      }
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

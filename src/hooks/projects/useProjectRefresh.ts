@@ -1,0 +1,28 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useTranslation } from '@/i18n';
+
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useIsOnline } from '../useIsOnline';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+/** Fetches every review's state when the screen gains focus. Returns the pull-to-refresh action. */
+export function useProjectRefresh(): AsyncAction {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const refreshReviews = useCallback(() => Promise.all([sharing.refreshAllShares()]), [sharing]);
+
+  useFocusEffect(useCallback(() => void refreshReviews(), [refreshReviews]));
+
+  return useAsyncAction(async () => {
+    if (isOnline) {
+      await Promise.all([sharing.flushOutbox(), refreshReviews()]);
+    } else {
+      showToast({ message: t('projects.offlineRefresh') });
+    }
+  });
+}

@@ -1,0 +1,30 @@
+import type { SqlReader } from '@/database/database';
+import { listProjectSummaries, type ProjectSummary } from '@/database/projectSummaryRepository';
+
+export type ProjectListItem = ProjectSummary & { kind: 'project' };
+
+export type ProjectStatus = 'local' | 'uploading' | 'shared' | 'joined' | 'closed';
+
+/** Lists the user's own projects and joined reviews together, most recently changed first. */
+export async function listProjectItems(
+  reader: SqlReader,
+  currentTime: number,
+): Promise<ProjectListItem[]> {
+  const projects = await listProjectSummaries(reader, currentTime);
+  const items = [...projects.map((project): ProjectListItem => ({ ...project, kind: 'project' }))];
+  return items.sort((left, right) => right.updatedAt - left.updatedAt);
+}
+
+export function getProjectStatus(item: ProjectListItem): ProjectStatus {
+  switch (item.shareStatus) {
+    case null:
+      return 'local';
+    case 'uploading':
+      return 'uploading';
+    case 'active':
+      return 'shared';
+    case 'revoked':
+    case 'expired':
+      return 'closed';
+  }
+}
