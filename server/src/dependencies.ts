@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+
+import { connectDatabase, type Database } from './database/database';
+import { createSmtpMailer, type Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+import { createFileStorage, type FileStorage } from './storage/fileStorage';
+
+/** Everything that the API and the worker use from outside the process. */
+export interface ServerDependencies {
+  settings: Settings;
+  logger: Logger;
+  database: Database;
+  storage: FileStorage;
+  mailer: Mailer;
+  getCurrentTime(): Date;
+}
+
+export async function createDependencies(
+  settings: Settings,
+  logger: Logger,
+): Promise<ServerDependencies> {
+  return {
+    settings,
+    logger,
+    database: connectDatabase(settings, logger),
+    storage: await createFileStorage(settings),
+    mailer: createSmtpMailer(settings),
+    getCurrentTime: () => new Date(),
+  };
+}

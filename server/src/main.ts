@@ -1,0 +1,41 @@
+import { createServer } from './createServer';
+import { migrateDatabase } from './database/migrateDatabase';
+import { createDependencies } from './dependencies';
+import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
+import { parseSettings } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  // The listeners stay, because npm forwards a signal that the process group already received.
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const dependencies = await createDependencies(settings, logger);
+  await migrateDatabase(dependencies.database, logger);
+
+  const stopSignal = waitForStopSignal();
+  const worker = settings.PROCESS_ROLE === 'api' ? null : await startWorker(dependencies);
+  const server = settings.PROCESS_ROLE === 'worker' ? null : await createServer(dependencies);
+  await server?.listen({ host: settings.HOST, port: settings.PORT });
+  logger.info({ role: settings.PROCESS_ROLE, port: server?.addresses()[0]?.port }, 'Started');
+
+  logger.info({ signal: await stopSignal }, 'Shutting down');
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await Promise.all([server?.close(), worker?.stop()]);
+  await dependencies.database.$client.end();
+}
+
+try {
+  await runServer();
+} catch (error) {
+  createLogger('error', process.stderr).error({ err: error }, 'Server failed');
+  process.exit(1);
+}

@@ -1,0 +1,7 @@
+export const PREVIEW_VARIANTS = ['preview', 'thumbnail'] as const;
+export type PreviewVariant = (typeof PREVIEW_VARIANTS)[number];
+
+/** The first two characters of `previewId` spread the files over 256 directories. */
+export function getPreviewKey(previewId: string, variant: PreviewVariant): string {
+  return `${variant}s/${previewId.slice(0, 2)}/${previewId}.jpg`;
+}
