@@ -1,0 +1,3 @@
+export function listSamplePhotos(): never[] {
+  return [];
+}

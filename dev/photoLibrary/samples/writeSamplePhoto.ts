@@ -1,0 +1,1 @@
+export async function writeSamplePhoto(_photo: never, _outputDirectory: string): Promise<void> {}
