@@ -21,6 +21,8 @@ export interface ProjectState {
    */
   photosById: Map<string, Photo>;
   revision: number;
+  /** The argument of the latest `replacePhotos` call. */
+  changedPhotos: readonly Photo[];
   filterCounts: FilterCounts;
   lastUndoStep: UndoStep | null;
 }
@@ -42,6 +44,7 @@ export function createProjectStore(project: Project, photos: readonly Photo[]): 
     project,
     ...indexPhotos(photos),
     revision: 0,
+    changedPhotos: [],
     lastUndoStep: null,
   }));
 }
@@ -65,6 +68,7 @@ export function replacePhotos(store: ProjectStore, photos: readonly Photo[]): vo
   photos.forEach((photo) => state.photosById.set(photo.id, photo));
   store.setState({
     revision: state.revision + 1,
+    changedPhotos: photos,
     filterCounts: adjustFilterCounts(state.filterCounts, previousPhotos, photos),
   });
 }

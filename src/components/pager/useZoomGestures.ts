@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture, type GestureType } from 'react-native-gesture-handler';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { clampZoom, NO_ZOOM, zoomAtPoint, type Size, type Zoom } from './pagerGeometry';
+
+export const DOUBLE_TAP_SCALE = 2.5;
+
+const DOUBLE_TAP_DELAY_MS = 220;
+const MAX_TAP_DISTANCE = 12;
+/** A pinch that ends below this scale looks unzoomed, so it must not block swipes. */
+const MIN_RETAINED_SCALE = 1.1;
+const ZOOM_TIMING = { duration: 200 };
+
+interface ZoomOptions {
+  /** A change resets the zoom. */
+  photoId: string | undefined;
+  viewport: Size;
+  /** Needs a stable identity. */
+  onSingleTap: () => void;
+}
+
+interface ZoomGestures {
+  zoom: SharedValue<Zoom>;
+  isZoomActive: DerivedValue<boolean>;
+  /** The value of `isZoomActive` for React. */
+  isZoomed: boolean;
+  /** Set by the current card. While it is null there is no image, and taps and pinches do nothing. */
+  cardSize: SharedValue<Size | null>;
+  gestures: Record<'pinch' | 'pan' | 'doubleTap' | 'singleTap', GestureType>;
+}
+
+export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions): ZoomGestures {
+  const zoom = useSharedValue(NO_ZOOM);
+  const cardSize = useSharedValue<Size | null>(null);
+  const isZoomActive = useDerivedValue(() => zoom.get().scale > 1);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  useAnimatedReaction(
+    () => isZoomActive.get(),
+    (isActive) => scheduleOnRN(setIsZoomed, isActive),
+  );
+
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, photoId, viewport.width, viewport.height]);
+
+  const gestures = useMemo(() => {
+    function limitZoom(nextZoom: Zoom): Zoom {
+      'worklet';
+      const size = cardSize.get();
+      return size ? clampZoom(nextZoom, size, viewport) : NO_ZOOM;
+    }
+
+    const pinch = Gesture.Pinch()
+      .withTestId('zoom-pinch')
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        const scale = zoom.get().scale * scaleChange;
+        zoom.set(limitZoom(zoomAtPoint(zoom.get(), scale, { x: focalX, y: focalY }, viewport)));
+      })
+      .onEnd(() => {
+        if (zoom.get().scale < MIN_RETAINED_SCALE) {
+          zoom.set(withTiming(NO_ZOOM, ZOOM_TIMING));
+        }
+      });
+
+    const pan = Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        const { scale, x, y } = zoom.get();
+        if (scale > 1) {
+          zoom.set(limitZoom({ scale, x: x + changeX, y: y + changeY }));
+        }
+      });
+
+    const doubleTap = Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_DELAY_MS)
+      .onStart((tapPoint) => {
+        const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+        const nextZoom = limitZoom(zoomAtPoint(zoom.get(), scale, tapPoint, viewport));
+        zoom.set(withTiming(nextZoom, ZOOM_TIMING));
+      });
+
+    const singleTap = Gesture.Tap()
+      .withTestId('single-tap')
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(() => {
+        if (cardSize.get()) {
+          scheduleOnRN(onSingleTap);
+        }
+      });
+
+    return { pinch, pan, doubleTap, singleTap };
+  }, [zoom, cardSize, viewport, onSingleTap]);
+
+  return { zoom, isZoomActive, isZoomed, cardSize, gestures };
+}

@@ -1,0 +1,66 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAssetProblem } from '@/hooks/photo/useAssetProblem';
+import { useCloudDownload } from '@/hooks/photo/useCloudDownload';
+import { useServices } from '@/hooks/useServices';
+
+import { AssetProblemIcon, AssetProblemView, CloudDownloadView } from './AssetPlaceholders';
+
+interface AssetImageProps extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'onLoad'> {
+  assetId: string;
+  /** `full` defaults to no cropping and explains a failure. `thumbnail` shows only an icon. */
+  size: 'thumbnail' | 'full';
+  /** Replaces that explanation or icon. */
+  fallback?: ReactNode;
+}
+
+/** Fills its parent, which supplies the accessibility label. */
+export function AssetImage({
+  assetId,
+  size,
+  contentFit = size === 'full' ? 'contain' : 'cover',
+  contentPosition,
+  onLoad,
+  fallback,
+}: AssetImageProps): ReactNode {
+  const { photoLibrary } = useServices().platform;
+  const isFullSize = size === 'full';
+  const { problem, handleLoadError, retryLoad } = useAssetProblem(assetId);
+  const { isDownloading, markLoaded } = useCloudDownload(isFullSize ? assetId : null);
+
+  if (problem !== null && fallback) {
+    return fallback;
+  }
+  if (problem !== null) {
+    return isFullSize ? (
+      <AssetProblemView problem={problem} onRetry={retryLoad} />
+    ) : (
+      <AssetProblemIcon problem={problem} />
+    );
+  }
+
+  return (
+    <>
+      {isDownloading && <CloudDownloadView />}
+      <Image
+        testID={`${size}-image`}
+        accessibilityLabel=""
+        source={photoLibrary.getDisplayUri(assetId, size)}
+        recyclingKey={assetId}
+        // The disk cache would store copies of the originals.
+        cachePolicy="memory"
+        priority={isFullSize ? 'high' : 'normal'}
+        contentFit={contentFit}
+        contentPosition={contentPosition}
+        onLoad={(event) => {
+          markLoaded();
+          onLoad?.(event);
+        }}
+        onError={handleLoadError}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Chip } from '@/components/ui';
+import { useReviewSession, useReviewState } from '@/hooks/review/useReviewSession';
+import { useProjectState } from '@/hooks/useProjectStore';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useTranslation } from '@/i18n';
+import { PHOTO_FILTERS, type PhotoFilter } from '@/store/photoFilters';
+import { SPACING } from '@/theme';
+
+/** Leaves part of the previous chip visible before the selected one. */
+const SELECTED_CHIP_INSET = 120;
+
+function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
+  const { t } = useTranslation();
+  const { selectFilter } = useReviewSession();
+  const isSelected = useReviewState((state) => state.filter === filter);
+  const photoCount = useProjectState((state) => state.filterCounts[filter]);
+  return (
+    <Chip
+      role="radio"
+      label={t(`review.filters.${filter}`)}
+      count={photoCount}
+      isSelected={isSelected}
+      onPress={() => selectFilter(filter)}
+    />
+  );
+}
+
+export const FilterBar = memo(function FilterBar(): ReactNode {
+  const { t } = useTranslation();
+  const selectedFilter = useReviewState((state) => state.filter);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef<Partial<Record<PhotoFilter, number>>>({});
+
+  const scrollToChip = useStableCallback((filter: PhotoFilter, animated: boolean) => {
+    const x = Math.max((chipOffsetsRef.current[filter] ?? 0) - SELECTED_CHIP_INSET, 0);
+    scrollViewRef.current?.scrollTo({ x, animated });
+  });
+
+  useEffect(
+    () => scrollToChip(selectedFilter, !isMotionReduced),
+    [scrollToChip, selectedFilter, isMotionReduced],
+  );
+
+  function handleChipLayout(filter: PhotoFilter, offset: number): void {
+    const isFirstLayout = !chipOffsetsRef.current[filter];
+    chipOffsetsRef.current[filter] = offset;
+    if (isFirstLayout && filter === selectedFilter) {
+      scrollToChip(filter, false);
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label={t('review.filterLabel')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {PHOTO_FILTERS.map((filter) => (
+        <View
+          key={filter}
+          onLayout={(event) => handleChipLayout(filter, event.nativeEvent.layout.x)}
+        >
+          <FilterChip filter={filter} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui';
+import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
+import { usePhoto } from '@/hooks/useProjectStore';
+import { useTranslation } from '@/i18n';
+import { SIZES, SPACING } from '@/theme';
+
+import { DetailChipButton } from './DetailChipButton';
+import { HintChips } from './HintChips';
+import { PhotoTally } from './PhotoTally';
+
+const CHIP_GAP = 6;
+
+/** Keeps its height when it is empty, so that the photo does not move when hints or votes arrive. */
+export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const openRoute = useOpenProjectRoute();
+  const photo = usePhoto(photoId);
+
+  return (
+    <View style={styles.details}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.hints}
+      >
+        <HintChips photo={photo} />
+      </ScrollView>
+      <PhotoTally photo={photo} />
+      {photo.noteCount > 0 && (
+        <DetailChipButton
+          label={t('review.chips.notes', { count: photo.noteCount })}
+          onPress={() => openRoute('notes', { photoId })}
+        >
+          <Badge label={formatNumber(photo.noteCount)} icon="chatbubble-outline" />
+        </DetailChipButton>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', alignItems: 'center', gap: CHIP_GAP, paddingRight: SPACING.lg },
+  hints: {
+    alignItems: 'center',
+    gap: CHIP_GAP,
+    minHeight: SIZES.touchTarget,
+    paddingLeft: SPACING.lg,
+  },
+});

@@ -1,0 +1,18 @@
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useProjectState } from '@/hooks/useProjectStore';
+
+export type ProjectRoute =
+  'add-photos' | 'ai-review' | 'compare' | 'export' | 'grid' | 'notes' | 'results' | 'share';
+
+type OpenProjectRoute = (route: ProjectRoute, params?: Record<string, string>) => void;
+
+export function useOpenProjectRoute(): OpenProjectRoute {
+  const router = useRouter();
+  const projectId = useProjectState((state) => state.project.id);
+  return useCallback(
+    (route, params) => router.navigate({ pathname: `/projects/${projectId}/${route}`, params }),
+    [router, projectId],
+  );
+}
