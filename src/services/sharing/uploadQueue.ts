@@ -7,7 +7,7 @@ import { isRetryableError } from '../sync/retryPolicy';
 import type { UploadShare } from './shareUpload';
 import type { SharingContext } from './sharingContext';
 
-export type UploadState = { status: 'running' } | { status: 'failed'; error: unknown };
+export type UploadState = { status: 'running' | 'finished' } | { status: 'failed'; error: unknown };
 
 /** Keyed by project id. The progress is in SQLite, so that it survives a restart. */
 export type UploadStore = StoreApi<Record<string, UploadState | undefined>>;
@@ -34,7 +34,7 @@ export function createUploadQueue(
   const stoppedProjectIds = new Set<string>();
 
   async function trackUpload(projectId: string, signal: AbortSignal): Promise<void> {
-    let finalState: UploadState | undefined;
+    let finalState: UploadState | undefined = { status: 'finished' };
     store.setState({ [projectId]: { status: 'running' } });
     try {
       await uploadShare(projectId, signal);

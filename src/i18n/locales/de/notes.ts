@@ -35,6 +35,5 @@ export const notesMessages: Translations['notes'] = {
     photoMessage:
       'Du kannst Notizen schreiben, solange dieses Foto in einer offenen Abstimmung ist.',
   },
-  showAll: 'Alle',
   offline: 'Du bist offline. Notizen werden synchronisiert, sobald du wieder online bist.',
 };

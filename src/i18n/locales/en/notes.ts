@@ -32,6 +32,5 @@ export const notesMessages = {
     action: 'Share this project',
     photoMessage: 'You can write notes while this photo is in an open review.',
   },
-  showAll: 'All notes',
   offline: 'You’re offline. Notes sync when you reconnect.',
 };

@@ -1,1 +1,146 @@
-export const shareMessages = {};
+export const shareMessages = {
+  title: 'Share',
+  originalsStay: 'Your originals stay on this phone',
+  showAi: 'Show AI suggestions to reviewers',
+  setup: {
+    photosTitle: 'Photos to share',
+    scopes: { all: 'All photos', notSkipped: 'All but skipped', kept: 'Only kept' },
+    optionsTitle: 'Options',
+    expiry: 'Closes after',
+    previewSize: 'Preview size',
+    previewSizeValue: '%{size} px long edge',
+    submit: 'Create link',
+    submitting: 'Creating link…',
+    offline: 'You’re offline. Connect to the internet to create a link.',
+    replacesFeedback:
+      'The earlier review is no longer available. A new link starts over and replaces its votes and notes on this phone.',
+  },
+  expiry: {
+    title: 'Keep it open for',
+    decrease: 'One day less',
+    increase: 'One day more',
+    until: 'Until %{date}',
+  },
+  hints: {
+    title: 'Hints for reviewers',
+    none: 'None',
+    instructions: 'Tap a photo to add a question or some context. Reviewers see it as they vote.',
+    addLabel: 'Add a hint to %{photo}',
+    editLabel: 'Edit the hint on %{photo}: %{hint}',
+    inputLabel: 'Hint',
+    placeholder: 'This one for the thank-you cards?',
+    discardTitle: 'Discard your changes?',
+  },
+  upload: {
+    title: 'Uploading previews',
+    message: 'Keep Shortroll open. Your link appears when every preview has arrived.',
+    progress: '%{uploadedCount} of %{totalCount}',
+    interruptedTitle: 'Upload interrupted',
+    interruptedMessage: 'Nothing is lost. Resuming sends only the previews that are still missing.',
+    offline: 'You’re offline. The upload continues when you reconnect.',
+    signedOut: 'You’re signed out. Resume to sign in and continue.',
+    nothingReadableTitle: 'These photos couldn’t be read',
+    nothingReadableMessage:
+      'They may have been deleted from your library, or Shortroll may not have access to them.',
+    startOver: 'Start over',
+    resume: 'Resume upload',
+    cancel: 'Cancel upload',
+    cancelTitle: 'Cancel this upload?',
+    cancelMessage:
+      'The previews uploaded so far are deleted from the cloud. Your project stays as it is.',
+    keepUpload: 'Keep the upload',
+  },
+  unreadable: {
+    title: {
+      one: '%{count} photo couldn’t be read and was left out',
+      other: '%{count} photos couldn’t be read and were left out',
+    },
+  },
+  active: {
+    status: 'Open · closes %{time}',
+    codeLabel: 'Review code',
+    copyCode: 'Copy review code %{code}',
+    codeCopied: 'Code copied',
+    copyLink: 'Copy link',
+    linkCopied: 'Link copied',
+    showQr: 'Show QR',
+    qrTitle: 'Scan to join',
+    qrLabel: 'QR code of the review link',
+    invite: 'Invite people',
+    invitation:
+      'Help me pick the best photos from “%{title}” in Shortroll:\n%{link}\n\nOr join with the code %{code}',
+    offline: 'You’re offline. New votes arrive when you reconnect.',
+    signedOut: 'Sign in as %{email} to receive new votes and notes.',
+  },
+  reviewers: {
+    title: 'Reviewers',
+    roundTitle: 'Reviewers · round %{roundNumber}',
+    emptyTitle: 'No one has joined yet',
+    emptyMessage: 'Send the link or the code. Reviewers don’t need an account.',
+    progress: '%{voteCount} of %{photoCount} voted',
+    finished: 'Finished · %{voteCount} of %{photoCount}',
+    sheetTitle: 'Reviewer',
+    showAll: 'Show all %{reviewerCount}',
+    remove: 'Remove from review',
+    removeMessage:
+      'Removing someone deletes their votes and notes for good. To keep them out, also get a new code and link.',
+    removed: 'Reviewer removed',
+  },
+  manage: {
+    title: 'Manage',
+    sharedCount: '%{sharedCount} shared',
+    closingDate: 'Closing date',
+    extended: 'Closing date changed',
+    rotate: 'New code and link',
+    rotateTitle: 'Replace the code and link?',
+    rotateMessage: 'The old ones stop working. People who already joined keep their access.',
+    rotateConfirm: 'Replace',
+    rotated: 'Code and link replaced',
+  },
+  addPhotos: {
+    title: 'Add photos',
+    instructions: 'These photos are in your project but not in the review yet.',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+    submit: { one: 'Share %{count} photo', other: 'Share %{count} photos' },
+    nothingSelected: 'Select photos to share',
+    emptyTitle: 'Every photo is shared',
+    emptyMessage: 'Add more photos to the project first, then share them here.',
+    openLibrary: 'Add from library',
+    uploading: 'Adding photos',
+    stop: 'Stop adding',
+  },
+  revoke: {
+    label: 'Close this review',
+    title: 'Close this review?',
+    message:
+      'The link and code stop working and the previews are deleted. You keep every vote and note.',
+    confirm: 'Close review',
+  },
+  closed: {
+    revoked: {
+      status: 'Closed',
+      title: 'This review is closed',
+      message:
+        'The previews are deleted, and you keep every vote and note. Share again for a new code and link; returning reviewers keep their votes.',
+      action: 'Share again',
+    },
+    expired: {
+      status: 'Expired %{date}',
+      title: 'This review has expired',
+      message:
+        'Reviewers can no longer see the photos. Give it more time and the same code and link work again.',
+      action: 'Extend review',
+    },
+    showResults: 'See results',
+  },
+  otherAccount: {
+    title: 'Shared from another account',
+    message:
+      'This review belongs to %{email}. Sign in with that address to manage it and receive new votes.',
+    switchAccount: 'Switch account',
+    startOver: 'Start a new review',
+    replacesShare:
+      'A new link replaces the votes and notes on this phone. The review of %{email} stays open until it expires.',
+  },
+};

@@ -34,6 +34,5 @@ export const notesMessages: Translations['notes'] = {
     action: 'Compartir este proyecto',
     photoMessage: 'Puedes escribir notas mientras esta foto esté en una revisión abierta.',
   },
-  showAll: 'Todas',
   offline: 'No tienes conexión. Las notas se sincronizarán al volver a conectarte.',
 };

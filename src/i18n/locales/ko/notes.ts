@@ -33,6 +33,5 @@ export const notesMessages: Translations['notes'] = {
     action: '프로젝트 공유',
     photoMessage: '이 사진이 열린 리뷰에 있을 때 메모를 쓸 수 있어요.',
   },
-  showAll: '전체 메모',
   offline: '오프라인 상태예요. 다시 연결되면 메모가 동기화돼요.',
 };

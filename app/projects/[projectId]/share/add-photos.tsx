@@ -1,0 +1,1 @@
+export { AddSharedPhotosScreen as default } from '@/components/share/AddSharedPhotosScreen';

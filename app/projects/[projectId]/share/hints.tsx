@@ -1,0 +1,1 @@
+export { HostHintsScreen as default } from '@/components/share/HostHintsScreen';

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+
+interface DiscardDraftDialogProps {
+  isOpen: boolean;
+  title: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardDraftDialog(dialogProps: DiscardDraftDialogProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      isDestructive
+      message={t('notes.discard.message')}
+      confirmLabel={t('notes.discard.confirm')}
+      cancelLabel={t('notes.discard.cancel')}
+      {...dialogProps}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { hostHintSchema, MAX_HOST_HINT_LENGTH } from '@shortroll/contract';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { DiscardDraftDialog } from '@/components/notes/DiscardDraftDialog';
+import { Button, Sheet, TextField } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useProjectState } from '@/hooks/useProjectStore';
+import { useServices } from '@/hooks/useServices';
+import { getInputErrorMessage, useTranslation } from '@/i18n';
+import { getPhoto } from '@/store/projectStore';
+
+import { PhotoFrame } from './PhotoFrame';
+
+/** Leaves room for the field and the button above the keyboard. */
+const PHOTO_HEIGHT_FRACTION = 0.18;
+
+interface HostHintSheetProps {
+  /** Null closes the sheet. */
+  photoId: string | null;
+  onClose: () => void;
+}
+
+export function HostHintSheet({ photoId, onClose }: HostHintSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const windowHeight = useWindowDimensions().height;
+  const projectId = useProjectState((state) => state.project.id);
+  const storedHint = useProjectState((state) => (photoId ? getPhoto(state, photoId).hostHint : ''));
+  const [draft, setDraft] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const text = draft ?? storedHint;
+  const hasChanges = text !== storedHint;
+  const errorMessage = getInputErrorMessage(t, hostHintSchema, text);
+
+  function closeSheet(): void {
+    setDraft(null);
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  const { runAction: saveHint } = useAsyncAction(async (editedPhotoId: string) => {
+    await sharing.setHostHint(projectId, editedPhotoId, text);
+    closeSheet();
+  });
+
+  return (
+    <>
+      <Sheet
+        isOpen={photoId !== null}
+        title={t('share.hints.title')}
+        isDismissible={!hasChanges}
+        onClose={hasChanges ? () => setIsConfirmingDiscard(true) : closeSheet}
+      >
+        {photoId !== null && (
+          <>
+            <PhotoFrame photoId={photoId} height={windowHeight * PHOTO_HEIGHT_FRACTION} />
+            <TextField
+              label={t('share.hints.inputLabel')}
+              placeholder={t('share.hints.placeholder')}
+              value={text}
+              onChangeText={setDraft}
+              characterLimit={MAX_HOST_HINT_LENGTH}
+              errorMessage={errorMessage}
+              multiline
+              autoFocus
+            />
+            <Button
+              label={t('common.save')}
+              isDisabled={errorMessage !== null}
+              onPress={() => saveHint(photoId)}
+            />
+          </>
+        )}
+      </Sheet>
+      <DiscardDraftDialog
+        isOpen={isConfirmingDiscard}
+        title={t('share.hints.discardTitle')}
+        onConfirm={closeSheet}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Button, Icon, ProgressBar, Row, RowGroup, Sheet, Text } from '@/components/ui';
+import type { ReviewerProgress } from '@/database/reviewerRepository';
+import type { Share } from '@/database/shareRepository';
+import { useShareAction } from '@/hooks/share/useShareAction';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/i18n';
+import type { ShareOverview } from '@/services/sharing/shareOverview';
+
+const COLLAPSED_ROW_COUNT = 6;
+
+interface ReviewerRowProps {
+  reviewer: ReviewerProgress;
+  photoCount: number;
+  isLoading?: boolean;
+  onPress?: () => void;
+}
+
+interface ReviewerListProps {
+  share: Share;
+  overview: ShareOverview;
+}
+
+function ReviewerRow({ reviewer, photoCount, ...rowProps }: ReviewerRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, voteCount, isFinished } = reviewer;
+  const progressKey = isFinished ? 'share.reviewers.finished' : 'share.reviewers.progress';
+  const description = t(progressKey, { voteCount, photoCount });
+
+  return (
+    <Row
+      leading={<Avatar name={displayName} />}
+      label={displayName}
+      description={description}
+      trailing={
+        isFinished ? (
+          <Icon name="checkmark-circle" color="keepText" />
+        ) : (
+          <View aria-hidden style={styles.progress}>
+            <ProgressBar label={description} fraction={voteCount / photoCount} color="text" />
+          </View>
+        )
+      }
+      {...rowProps}
+    />
+  );
+}
+
+export function ReviewerList({ share, overview }: ReviewerListProps): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const isOnline = useIsOnline();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [removedId, setRemovedId] = useState<string | null>(null);
+  const removal = useShareAction(
+    (reviewerId: string) => sharing.removeReviewer(share.projectId, reviewerId),
+    { successMessage: t('share.reviewers.removed') },
+  );
+
+  const { reviewers } = overview;
+  const { roundNumber } = share;
+  const isFirstRound = roundNumber === 1;
+  const photoCount = isFirstRound ? overview.photoIds.length : share.roundPhotoIds.length;
+  const visibleReviewers = isExpanded ? reviewers : reviewers.slice(0, COLLAPSED_ROW_COUNT);
+  const selectedReviewer = reviewers.find((reviewer) => reviewer.id === selectedId);
+
+  function removeReviewer(reviewerId: string): void {
+    setSelectedId(null);
+    setRemovedId(reviewerId);
+    void removal.runAction(reviewerId);
+  }
+
+  return (
+    <>
+      <RowGroup
+        title={t(isFirstRound ? 'share.reviewers.title' : 'share.reviewers.roundTitle', {
+          roundNumber,
+        })}
+      >
+        {reviewers.length === 0 && (
+          <Row
+            icon="people-outline"
+            label={t('share.reviewers.emptyTitle')}
+            description={t('share.reviewers.emptyMessage')}
+          />
+        )}
+        {visibleReviewers.map((reviewer) => (
+          <ReviewerRow
+            key={reviewer.id}
+            reviewer={reviewer}
+            photoCount={photoCount}
+            isLoading={removal.isPending && reviewer.id === removedId}
+            onPress={() => setSelectedId(reviewer.id)}
+          />
+        ))}
+        {visibleReviewers.length < reviewers.length && (
+          <Row
+            label={t('share.reviewers.showAll', { reviewerCount: reviewers.length })}
+            trailing={<Icon name="chevron-down" size={16} color="textSecondary" />}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </RowGroup>
+      <Sheet
+        isOpen={selectedReviewer !== undefined}
+        title={t('share.reviewers.sheetTitle')}
+        onClose={() => setSelectedId(null)}
+      >
+        {selectedReviewer && (
+          <>
+            <RowGroup>
+              <ReviewerRow reviewer={selectedReviewer} photoCount={photoCount} />
+            </RowGroup>
+            <Text variant="small" color="textSecondary">
+              {t('share.reviewers.removeMessage')}
+            </Text>
+            <Button
+              variant="danger"
+              label={t('share.reviewers.remove')}
+              isDisabled={!isOnline || removal.isPending}
+              onPress={() => removeReviewer(selectedReviewer.id)}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { width: 64 } });
