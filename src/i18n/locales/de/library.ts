@@ -1,3 +1,73 @@
 import type { Translations } from '../../messageTypes';
 
-export const libraryMessages: Translations['library'] = {};
+export const libraryMessages: Translations['library'] = {
+  recents: 'Neueste',
+  albums: 'Alben',
+  noAlbums: 'Auf diesem Handy gibt es keine weiteren Alben.',
+  limitedAlbums: 'Erlaube in den Einstellungen den vollen Fotozugriff, um alle Alben zu sehen.',
+  dates: 'Zeitraum',
+  searchPhotos: 'Fotos suchen',
+  selectAll: 'Alle wählen',
+  clearSelection: 'Aufheben',
+  selectionCleared: 'Auswahl aufgehoben',
+  selectDay: 'Tag wählen',
+  deselectDay: 'Tag abwählen',
+  undated: 'Ohne Datum',
+  partialPhotoCount: '%{photoCount}+ Fotos',
+  alreadyAdded: 'Dabei',
+  privacyNote: 'Deine Originale bleiben auf diesem Handy',
+  pageFailed: 'Weitere Fotos konnten nicht geladen werden.',
+  unidentifiedPhotos: {
+    one: '%{count} Foto wurde nicht hinzugefügt. Gib es für Shortroll frei und versuch es erneut.',
+    other:
+      '%{count} Fotos wurden nicht hinzugefügt. Gib sie für Shortroll frei und versuch es erneut.',
+  },
+  limit: {
+    title: 'Limit erreicht',
+    message: 'Ein Projekt fasst bis zu %{limit} Fotos. Wähle einige ab, um Platz zu schaffen.',
+  },
+  permission: {
+    requestTitle: 'Wähle aus deinen Fotos',
+    requestMessage:
+      'Shortroll braucht Zugriff, um deine Mediathek zu zeigen. Deine Originale werden nie geändert, gelöscht oder hochgeladen.',
+    request: 'Weiter',
+    deniedTitle: 'Kein Zugriff auf Fotos',
+    deniedMessage:
+      'Für eine Auswahl muss Shortroll deine Fotos sehen. Erlaube den Zugriff in den Einstellungen und komm dann zurück.',
+    openSettings: 'Einstellungen öffnen',
+    limitedMessage: 'Du siehst nur die freigegebenen Fotos.',
+    manageSelection: 'Mehr Fotos freigeben',
+  },
+  empty: {
+    libraryTitle: 'Keine Fotos auf diesem Handy',
+    libraryMessage: 'Mach oder speichere ein paar Fotos, dann erscheinen sie hier.',
+    limitedTitle: 'Keine Fotos freigegeben',
+    limitedMessage: 'Wähle, welche Fotos Shortroll sehen darf, dann erscheinen sie hier.',
+    filterTitle: 'Hier gibt es keine Fotos',
+    filterMessage: 'Probiere ein anderes Album oder einen anderen Zeitraum.',
+    clearFilter: 'Alle Fotos zeigen',
+  },
+  calendar: {
+    instruction: 'Tippe auf den ersten und den letzten Tag.',
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
+    previousYear: 'Voriges Jahr',
+    nextYear: 'Nächstes Jahr',
+    apply: 'Fotos zeigen',
+    presets: {
+      anyDate: 'Beliebig',
+      today: 'Heute',
+      yesterday: 'Gestern',
+      lastWeekend: 'Letztes Wochenende',
+      last7Days: 'Letzte 7 Tage',
+      last30Days: 'Letzte 30 Tage',
+    },
+  },
+  discard: {
+    title: 'Auswahl verwerfen?',
+    message:
+      'Was du hier gewählt hast, wird nicht gespeichert. Deine Fotos bleiben in der Mediathek.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter auswählen',
+  },
+};
