@@ -17,22 +17,26 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
   const overlayStore = useOverlayStore();
   const isVisible = useIsFocused() && isOpen;
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  // The library ignores `present` during a closing animation, and after a redundant `dismiss`.
+  const statusRef = useRef<'closed' | 'open' | 'closing'>('closed');
   const requestClose = useStableCallback(onClose);
 
-  useEffect(() => {
-    if (isVisible) {
-      isPresentedRef.current = true;
+  const synchronizeSheet = useStableCallback(() => {
+    if (isVisible && statusRef.current === 'closed') {
+      statusRef.current = 'open';
       Keyboard.dismiss();
       sheetRef.current?.present();
-      return registerOpenSheet(overlayStore);
-    }
-    // After `dismiss` on a sheet that is not presented, the library ignores the next `present`.
-    if (isPresentedRef.current) {
+    } else if (!isVisible && statusRef.current === 'open') {
+      statusRef.current = 'closing';
       Keyboard.dismiss();
       sheetRef.current?.dismiss();
     }
-  }, [isVisible, overlayStore]);
+  });
+
+  useEffect(() => {
+    synchronizeSheet();
+    return isVisible ? registerOpenSheet(overlayStore) : undefined;
+  }, [isVisible, overlayStore, synchronizeSheet]);
 
   useEffect(() => {
     if (!isVisible || Platform.OS !== 'android') {
@@ -46,9 +50,13 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
   }, [isVisible, requestClose]);
 
   const handleDismiss = useStableCallback(() => {
-    isPresentedRef.current = false;
-    if (isVisible) {
+    const previousStatus = statusRef.current;
+    statusRef.current = 'closed';
+    if (previousStatus === 'open') {
+      // The user dragged the sheet down or pressed the backdrop.
       onClose();
+    } else if (previousStatus === 'closing') {
+      synchronizeSheet();
     }
   });
 

@@ -33,7 +33,6 @@ export const errorsMessages: Translations['errors'] = {
     permission_denied:
       'Shortroll kann deine Fotos nicht öffnen. Erlaube den Zugriff in den Einstellungen deines Handys.',
     out_of_space: 'Der Speicher deines Handys ist voll. Schaffe Platz und versuche es noch einmal.',
-    unreadable: 'Dieses Foto lässt sich nicht lesen.',
   },
   api: {
     network_error:

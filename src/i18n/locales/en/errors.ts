@@ -29,7 +29,6 @@ export const errorsMessages = {
     permission_denied:
       'Shortroll can’t open your photos. Allow photo access in your phone’s settings.',
     out_of_space: 'Your phone is out of storage. Free up some space and try again.',
-    unreadable: 'This photo can’t be read.',
   },
   api: {
     network_error: 'Can’t reach Shortroll. Check your connection and try again.',

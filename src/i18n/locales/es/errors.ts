@@ -33,7 +33,6 @@ export const errorsMessages: Translations['errors'] = {
     permission_denied:
       'Shortroll no puede abrir tus fotos. Permite el acceso en los ajustes del teléfono.',
     out_of_space: 'El teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
-    unreadable: 'No se puede leer esta foto.',
   },
   api: {
     network_error: 'No se puede conectar con Shortroll. Revisa tu conexión e inténtalo de nuevo.',

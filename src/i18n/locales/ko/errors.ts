@@ -29,7 +29,6 @@ export const errorsMessages: Translations['errors'] = {
   preview: {
     permission_denied: '사진을 열 수 없어요. 휴대폰 설정에서 사진 접근을 허용해 주세요.',
     out_of_space: '휴대폰 저장 공간이 부족해요. 공간을 비우고 다시 시도해 주세요.',
-    unreadable: '이 사진을 읽을 수 없어요.',
   },
   api: {
     network_error: 'Shortroll에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
