@@ -1,9 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen, TabHeader } from '@/components/ui';
-import { useTranslation } from '@/i18n';
-
-export default function SettingsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.settings')} />}>{null}</Screen>;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
