@@ -37,9 +37,10 @@ export function PhotoPickerView({
   const { t } = useTranslation();
   const { selection, loader } = picker;
   const { selectAllPhotos, clearSelection } = useSelectionActions(picker);
-  const loadedAssets = useStore(loader.store, ({ assets }) => assets);
+  const { assets, status } = useStore(loader.store);
   const selectedCount = useStore(selection.store, ({ assetsById }) => assetsById.size);
-  const canSelectMore = useStore(selection.store, () => selection.canSelectAny(loadedAssets));
+  const canSelectMore = useStore(selection.store, () => selection.canSelectAny(assets));
+  const hasFooter = status === 'loading' || assets.length > 0 || selectedCount > 0;
   const topBarAction =
     selectedCount > 0 && !canSelectMore
       ? { label: t('library.clearSelection'), onPress: clearSelection }
@@ -49,13 +50,15 @@ export function PhotoPickerView({
     <Screen
       header={<TopBar title={screenTitle} backIcon="close" action={topBarAction} />}
       footer={
-        <PhotoPickerFooter
-          label={submitLabel}
-          isDisabled={selectedCount === 0}
-          isLimitReached={selectedCount === selection.capacity}
-          isLoading={isSubmitting}
-          onPress={onSubmit}
-        />
+        hasFooter && (
+          <PhotoPickerFooter
+            label={submitLabel}
+            isDisabled={selectedCount === 0}
+            isLimitReached={selectedCount === selection.capacity}
+            isLoading={isSubmitting}
+            onPress={onSubmit}
+          />
+        )
       }
     >
       {children}

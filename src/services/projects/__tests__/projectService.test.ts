@@ -1,8 +1,10 @@
 import { createTestAssets } from '@test/fakes/fakePhotoLibrary';
 import { createFakePlatform } from '@test/fakes/fakePlatform';
-import { describe, expect, it } from 'vitest';
+import { insertTestShareRow } from '@test/support/testShareRow';
+import { describe, expect, it, vi } from 'vitest';
 
 import { listProjectPhotos } from '@/database/photoRepository';
+import { listShareDeletions } from '@/database/shareDeletionRepository';
 import { createServices } from '@/services/createServices';
 import { listPhotos } from '@/store/projectStore';
 
@@ -134,6 +136,24 @@ describe('deleteProject', () => {
     await projects.deleteProject(projectId);
 
     expect(await database.queryRows('SELECT id FROM photos')).toEqual([]);
+  });
+
+  it('queues the deletion of the share', async () => {
+    const { projects, projectId, database } = await createFixture();
+    await insertTestShareRow(database, projectId);
+
+    await projects.deleteProject(projectId);
+
+    expect(await listShareDeletions(database, null)).toHaveLength(1);
+  });
+
+  it('notifies the sharing service, which stops a running upload', async () => {
+    const { projects, projectId, sharing } = await createFixture();
+    const handleProjectDeleted = vi.spyOn(sharing, 'handleProjectDeleted');
+
+    await projects.deleteProject(projectId);
+
+    expect(handleProjectDeleted).toHaveBeenCalledWith(projectId);
   });
 
   it('evicts the open store', async () => {
