@@ -6,17 +6,18 @@ import type { DataControls } from './dataControls';
 import { faultSchema, type Fault, type FaultInjector } from './faultInjector';
 import type { MailSink } from './mailSink';
 
-export type DevControls = DataControls & FaultInjector & Pick<MailSink, 'getSignInCode'>;
+export type DevControls = DataControls & FaultInjector & Omit<MailSink, 'sendMail'>;
 
 const emailFieldSchema = z.object({ email: emailSchema });
 type EmailField = z.infer<typeof emailFieldSchema>;
 
 /** Exposes the controls over HTTP, without authentication. */
 export function addDevRoutes(server: FastifyInstance, controls: DevControls): void {
-  server.get<{ Querystring: EmailField }>(
+  server.get<{ Querystring: Partial<EmailField> }>(
     '/dev/sign-in-code',
-    { schema: { querystring: emailFieldSchema } },
-    async ({ query }) => ({ code: controls.getSignInCode(query.email) }),
+    { schema: { querystring: emailFieldSchema.partial() } },
+    async ({ query: { email } }) =>
+      email ? { email, code: controls.getSignInCode(email) } : controls.getLatestSignInCode(),
   );
 
   server.post<{ Body: EmailField }>(

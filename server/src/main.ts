@@ -21,8 +21,8 @@ async function runServer(): Promise<void> {
   const stopSignal = waitForStopSignal();
   const worker = settings.PROCESS_ROLE === 'api' ? null : await startWorker(dependencies);
   const server = settings.PROCESS_ROLE === 'worker' ? null : await createServer(dependencies);
-  await server?.listen({ host: settings.HOST, port: settings.PORT });
-  logger.info({ role: settings.PROCESS_ROLE, port: server?.addresses()[0]?.port }, 'Started');
+  const url = await server?.listen({ host: settings.HOST, port: settings.PORT });
+  logger.info({ role: settings.PROCESS_ROLE, url }, 'Started');
 
   logger.info({ signal: await stopSignal }, 'Shutting down');
   setTimeout(() => {
