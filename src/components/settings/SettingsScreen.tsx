@@ -50,6 +50,7 @@ export function SettingsScreen(): ReactNode {
         <TextLink
           label={t('settings.licenses.title')}
           size="small"
+          color="textSecondary"
           onPress={() => router.navigate('/settings/licenses')}
         />
       </View>

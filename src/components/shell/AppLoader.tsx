@@ -2,12 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { useServiceStartup } from '@/hooks/useServiceStartup';
 import { createTranslator, resolveLocale, TranslatorContext } from '@/i18n';
 import type { Platform } from '@/platform';
-import { ColorSchemeContext } from '@/theme';
+import { ColorSchemeContext, useSystemColorScheme } from '@/theme';
 
 import { AppProviders } from './AppProviders';
 import { FailureView } from './FailureView';
@@ -19,7 +18,7 @@ interface StartupFailureScreenProps {
 
 /** The preferences are unavailable, so this screen follows the device's language and appearance. */
 function StartupFailureScreen({ platform, onRetry }: StartupFailureScreenProps): ReactNode {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useSystemColorScheme();
   const translator = createTranslator(
     resolveLocale('system', platform.getLanguageTags()),
     Date.now,

@@ -1,5 +1,4 @@
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OverlayStoreContext } from '@/hooks/useOverlayStore';
@@ -7,7 +6,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import { createTranslator, resolveLocale, TranslatorContext } from '@/i18n';
 import type { Services } from '@/services/createServices';
 import { createOverlayStore } from '@/store/overlayStore';
-import { ColorSchemeContext } from '@/theme';
+import { ColorSchemeContext, useSystemColorScheme } from '@/theme';
 
 /** Rendered above the router, so that the root error boundary has a theme and translations too. */
 export function AppProviders({
@@ -18,7 +17,7 @@ export function AppProviders({
   const [overlayStore] = useState(createOverlayStore);
   const appearance = useStore(preferences.store, (state) => state.appearance);
   const languagePreference = useStore(preferences.store, (state) => state.language);
-  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemColorScheme = useSystemColorScheme();
 
   // Android keeps the app alive when the device language changes, so render again on each return.
   useStore(deviceStatus, (status) => status.isForeground);

@@ -1,7 +1,9 @@
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon, Text, TextLink } from '@/components/ui';
@@ -14,12 +16,28 @@ import { COLORS, ColorSchemeContext, FLOATING_SHADOW, RADII, SPACING } from '@/t
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-/** Shows the current toast, dark in either appearance, above the tab bar or the screen's footer. */
+/** Keeps a toast clear of an open sheet, the tab bar and the screen's footer. */
+function useToastPosition(): { top: number } | { bottom: number } {
+  const { openSheetCount, footerHeight } = useStore(useOverlayStore());
+  const insets = useSafeAreaInsets();
+  const tabBarPadding = useTabBarPadding();
+  const [rootSegment] = useSegments();
+
+  if (openSheetCount > 0) {
+    return { top: insets.top + SPACING.sm };
+  }
+  if (rootSegment === '(tabs)') {
+    return { bottom: tabBarPadding };
+  }
+  return { bottom: Math.max(footerHeight, insets.bottom) + SPACING.sm };
+}
+
+/** Shows the current toast, which is dark in either appearance. */
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const overlayStore = useOverlayStore();
-  const { toast, footerHeight } = useStore(overlayStore);
-  const bottom = Math.max(useTabBarPadding(), footerHeight + SPACING.sm);
+  const toast = useStore(overlayStore, (state) => state.toast);
+  const position = useToastPosition();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -39,7 +57,11 @@ export function ToastHost(): ReactNode {
 
   return (
     <ColorSchemeContext value="dark">
-      <KeyboardStickyView pointerEvents="box-none" style={[styles.host, { bottom }]}>
+      <KeyboardStickyView
+        pointerEvents="box-none"
+        enabled={'bottom' in position}
+        style={[styles.host, position]}
+      >
         {toast && (
           <Animated.View
             role="status"

@@ -41,9 +41,9 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
   const isLarge = size === 'large';
-  const isFilled = background !== 'transparent';
+  const isFilled = VARIANT_COLORS[variant].background !== 'transparent';
+  const { background, foreground } = VARIANT_COLORS[isDisabled && isFilled ? 'secondary' : variant];
 
   return (
     <Touchable
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   large: { minHeight: SIZES.button },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.55 },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useOverlayStore } from '@/hooks/useOverlayStore';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { registerOpenSheet } from '@/store/overlayStore';
@@ -19,7 +20,6 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
   const sheetRef = useRef<BottomSheetModal>(null);
   // The library ignores `present` during a closing animation, and after a redundant `dismiss`.
   const statusRef = useRef<'closed' | 'open' | 'closing'>('closed');
-  const requestClose = useStableCallback(onClose);
 
   const synchronizeSheet = useStableCallback(() => {
     if (isVisible && statusRef.current === 'closed') {
@@ -38,16 +38,7 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
     return isVisible ? registerOpenSheet(overlayStore) : undefined;
   }, [isVisible, overlayStore, synchronizeSheet]);
 
-  useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, requestClose]);
+  useHardwareBack(isVisible, onClose);
 
   const handleDismiss = useStableCallback(() => {
     const previousStatus = statusRef.current;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderApp } from '@test/support/renderApp';
 
@@ -12,9 +12,9 @@ describe('tab bar', () => {
   it('opens the pressed tab', async () => {
     const { getPathname } = await renderApp();
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
 
-    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
     expect(getPathname()).toBe('/settings');
   });
 });
@@ -23,9 +23,19 @@ describe('not-found route', () => {
   it('leads to Projects', async () => {
     const { getPathname } = await renderApp({ initialUrl: '/unknown/path' });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Go to Projects' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Go to Projects' }));
 
-    expect(await screen.findByRole('tab', { name: 'Projects' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Projects' })).toBeSelected();
+    expect(getPathname()).toBe('/');
+  });
+});
+
+describe('top bar', () => {
+  it('goes back to Projects from a screen that a link opened', async () => {
+    const { getPathname } = await renderApp({ initialUrl: '/settings/privacy' });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
     expect(getPathname()).toBe('/');
   });
 });
