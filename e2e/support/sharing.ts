@@ -6,7 +6,7 @@ import type { DevServer } from '@shortroll/dev-server';
 import type { Device } from './device';
 import type { SeededProject } from './seedProject';
 
-export { joinAsReviewer } from '../../test/support/apiReviewer';
+export { joinAsReviewer } from '../../test/support/apiReviewer.mts';
 
 export interface SeededShare {
   shareId: string;
