@@ -56,3 +56,33 @@ test('preview explains why a second tab cannot open', async ({ openDevice }) => 
 
   await expect(secondTab.getByText('Shortroll is open in another tab')).toBeVisible();
 });
+
+test('preview keeps the API unreachable across a restart while offline', async ({
+  openDevice,
+  server,
+}) => {
+  const device = await openDevice();
+  await device.setOffline(true);
+  await device.restartApp();
+
+  const errorCode = await device.page.evaluate(() =>
+    window.services.session.requestCode('offline@example.com').catch((error) => error.code),
+  );
+
+  expect(errorCode).toBe('network_error');
+  expect(() => server.getSignInCode('offline@example.com')).toThrow();
+});
+
+test('preview shows the sign-in code beside the phone on a wide window', async ({
+  openDevice,
+  server,
+}) => {
+  const { page } = await openDevice();
+  await page.evaluate(() => window.services.session.requestCode('panel@example.com'));
+
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.reload();
+
+  await expect(page.getByText(server.getSignInCode('panel@example.com'))).toBeVisible();
+  await expect(page.frameLocator('iframe').getByText('No projects yet')).toBeVisible();
+});

@@ -7,7 +7,7 @@ import { listSamplePhotos } from './samplePhotos';
 import { writeSamplePhoto } from './writeSamplePhoto';
 
 /** Increment after changing a scene or the list of photos, so that existing caches are replaced. */
-const SAMPLE_VERSION = 1;
+const SAMPLE_VERSION = 2;
 
 /** Generates the sample library unless it is cached, and returns its directory. */
 export async function ensureSamplePhotos(): Promise<string> {

@@ -65,6 +65,9 @@ export function drawBirthdayCake(context: SceneContext): Svg {
     drawCakeStand(),
     applyTransform({ x: 0, y: 778 }, drawCakeTier(random, 440, '#f783ac', icing)),
     applyTransform({ x: 0, y: 636 }, drawCakeTier(random, 320, '#ffb3c7', icing)),
+    repeatShape(110, (index) =>
+      drawCircle(random.getNumber(-150, 150), random.getNumber(500, 750), 3, getPartyColor(index)),
+    ),
     repeatShape(5, (index) =>
       applyTransform({ x: (index - 2) * 56, y: 496 }, drawCandle(getPartyColor(index))),
     ),
@@ -133,6 +136,8 @@ export function drawBalloonRelease(context: SceneContext): Svg {
   const { getNumber } = context.random;
   return [
     drawSky(context, 1020),
+    drawForest(context, 1005),
+    drawConfetti(context.random, ['#fffdf9']),
     repeatShape(54, (index) =>
       applyTransform(
         {
