@@ -110,6 +110,7 @@ async function startServices(
     ...createDataControls(dependencies),
     ...installFaultInjector(server),
     getSignInCode: mailSink.getSignInCode,
+    getLatestSignInCode: mailSink.getLatestSignInCode,
   };
   addDevRoutes(server, controls);
   server.addHook('preClose', async () => {

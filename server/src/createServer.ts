@@ -6,6 +6,7 @@ import { addAccountRoutes } from './accounts/accountRoutes';
 import { addAuthRoutes } from './auth/authRoutes';
 import type { ServerDependencies } from './dependencies';
 import { addHealthRoutes } from './health/healthRoutes';
+import { drainConnectionsOnClose } from './http/drainConnections';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { registerOpenApi } from './http/openApi';
 import { ignoreContentTypeWithoutBody, logResponse } from './http/requestHooks';
@@ -60,6 +61,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onRequest', ignoreContentTypeWithoutBody);
   server.addHook('onResponse', logResponse);
+  drainConnectionsOnClose(server);
   await registerOpenApi(server);
   await registerRequestRateLimit(server, dependencies);
 

@@ -15,7 +15,7 @@ export const de: typeof en = {
   codeInstruction: 'Oder gib diesen Code in der App ein',
   installApp: 'Du hast die App noch nicht?',
   privacy: 'Kein Konto nötig. Die Fotos sind nur in der App zu sehen.',
-  closedHeading: 'Diese Abstimmung ist beendet',
+  closedHeading: 'Diese Abstimmung ist geschlossen',
   closedText: 'Bitte die Person, die dich eingeladen hat, sie wieder zu öffnen.',
   unknownHeading: 'Dieser Link funktioniert nicht',
   unknownText:
