@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@/database/database';
 
-interface ShareRowOptions {
+export interface ShareRowOptions {
   status?: 'uploading' | 'active' | 'revoked' | 'expired';
   expiresAt?: number;
   code?: string | null;

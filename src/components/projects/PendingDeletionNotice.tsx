@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useIsSyncDelayed } from '@/hooks/projects/useIsSyncDelayed';
 import { usePendingDeletionCount } from '@/hooks/share/usePendingDeletionCount';
 import { useTranslation } from '@/i18n';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
@@ -13,12 +14,13 @@ export function PendingDeletionNotice(): ReactNode {
   const router = useRouter();
   const isSignedIn = useAccount() !== null;
   const count = usePendingDeletionCount();
+  const isDelayed = useIsSyncDelayed(count > 0);
   const signInAction = {
     label: t('projects.deletion.signIn'),
     onPress: () => router.navigate('/sign-in'),
   };
 
-  if (count === 0) {
+  if (!isDelayed) {
     return null;
   }
   return (

@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, SegmentedProgressBar, Text, Touchable, type IconName } from '@/components/ui';
-import { useTranslation, type Translate } from '@/i18n';
-import {
-  getProjectStatus,
-  type ProjectListItem,
-  type ProjectStatus,
-} from '@/services/projects/projectList';
+import { useProjectCard } from '@/hooks/projects/useProjectCard';
+import { useTranslation } from '@/i18n';
+import { type ProjectListItem, type ProjectStatus } from '@/services/projects/projectList';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 import { ProjectCover } from './ProjectCover';
@@ -15,17 +12,11 @@ import { ProjectCover } from './ProjectCover';
 const STATUS_ICONS: Record<ProjectStatus, IconName> = {
   local: 'lock-closed',
   uploading: 'cloud-upload',
+  interrupted: 'alert-circle',
   shared: 'people',
   joined: 'enter',
   closed: 'archive',
 };
-
-function getStatusLabel(t: Translate, item: ProjectListItem): string {
-  const status = getProjectStatus(item);
-  return item.kind === 'project' && status === 'shared' && item.reviewerCount > 0
-    ? t('projects.status.reviewing', { count: item.reviewerCount })
-    : t(`projects.status.${status}`);
-}
 
 interface ProjectCardProps {
   item: ProjectListItem;
@@ -35,47 +26,34 @@ interface ProjectCardProps {
 
 export function ProjectCard({ item, onPress, onMenuPress }: ProjectCardProps): ReactNode {
   const styles = useStyles();
-  const { t, formatPercent } = useTranslation();
+  const { t } = useTranslation();
   const { title, photoCount, keepCount, skipCount } = item;
-  const statusLabel = getStatusLabel(t, item);
-  const keptText = t('projects.counts.kept', { count: keepCount });
-  const skippedText = t('projects.counts.skipped', { count: skipCount });
-  const undecidedText = t('projects.counts.undecided', {
-    count: photoCount - keepCount - skipCount,
-  });
-  const percent = formatPercent((keepCount + skipCount) / Math.max(photoCount, 1));
-  const progressLabel = t('projects.counts.progress', { percent });
+  const { status, labels } = useProjectCard(item);
 
   return (
     <View>
-      <Touchable
-        aria-label={[title, statusLabel, keptText, skippedText, undecidedText, progressLabel].join(
-          ', ',
-        )}
-        onPress={onPress}
-        onLongPress={onMenuPress}
-      >
+      <Touchable aria-label={labels.summary} onPress={onPress} onLongPress={onMenuPress}>
         <ProjectCover item={item} />
         <Badge
           tone="lightOverlay"
-          icon={STATUS_ICONS[getProjectStatus(item)]}
-          label={statusLabel}
+          icon={STATUS_ICONS[status]}
+          label={labels.status}
           style={styles.status}
         />
         <View style={styles.titleRow}>
           <Text variant="label" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Text variant="label">{percent}</Text>
+          <Text variant="label">{labels.percent}</Text>
         </View>
         <Text variant="small" color="textSecondary" style={styles.counts}>
           <Text variant="small" weight="semibold" color="keepText">
-            {keptText}
+            {labels.kept}
           </Text>
-          {` · ${skippedText} · ${undecidedText}`}
+          {` · ${labels.skipped} · ${labels.undecided}`}
         </Text>
         <SegmentedProgressBar
-          label={progressLabel}
+          label={labels.progress}
           segments={[
             { fraction: keepCount / photoCount, color: 'keep' },
             { fraction: skipCount / photoCount, color: 'skip' },

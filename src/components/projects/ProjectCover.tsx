@@ -13,7 +13,11 @@ const COVER_POSITION = { top: '22%', left: '50%' } as const;
 
 export function ProjectCover({ item }: { item: ProjectListItem }): ReactNode {
   const styles = useStyles();
-  const fallback = <CardFanArt icon="images" width={190} />;
+  const fallback = (
+    <View testID="cover-fallback">
+      <CardFanArt icon="images" width={190} />
+    </View>
+  );
   return (
     <View style={styles.cover}>
       <AssetImage

@@ -12,6 +12,7 @@ import {
 import { useProjectItems } from '@/hooks/projects/useProjectItems';
 import { useTabBarPadding } from '@/hooks/useTabBarLayout';
 import { useTranslation } from '@/i18n';
+import { SPACING } from '@/theme';
 
 import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { ProjectList } from './ProjectList';
@@ -65,6 +66,7 @@ export function ProjectsScreen(): ReactNode {
   return (
     <Screen
       isEdgeToEdge
+      contentStyle={{ paddingTop: SPACING.xs }}
       header={
         <TabHeader
           title={t('common.tabs.projects')}

@@ -27,6 +27,14 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
   const router = useRouter();
   const { haptics } = useServices().platform;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The release that ends a swipe can also be reported as a press on the card.
+  const isSwipingRef = useRef(false);
+
+  function openReview(): void {
+    if (!isSwipingRef.current) {
+      router.navigate(item.kind === 'project' ? `/projects/${item.id}` : `/reviews/${item.id}`);
+    }
+  }
 
   function requestDeletion(): void {
     haptics.playEffect('impact');
@@ -47,14 +55,14 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
     <Swipeable
       ref={swipeableRef}
       renderRightActions={() => deleteIndicator}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableWillOpen={requestDeletion}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       childrenContainerStyle={styles.card}
     >
       <ProjectCard
         item={item}
-        onPress={() =>
-          router.navigate(item.kind === 'project' ? `/projects/${item.id}` : `/reviews/${item.id}`)
-        }
+        onPress={openReview}
         onMenuPress={() => onOpenOverlay({ type: 'menu', item })}
       />
     </Swipeable>

@@ -1,9 +1,11 @@
 import type { SqlReader } from '@/database/database';
 import { listProjectSummaries, type ProjectSummary } from '@/database/projectSummaryRepository';
 
+import type { UploadState } from '../sharing/uploadQueue';
+
 export type ProjectListItem = ProjectSummary & { kind: 'project' };
 
-export type ProjectStatus = 'local' | 'uploading' | 'shared' | 'joined' | 'closed';
+export type ProjectStatus = 'local' | 'uploading' | 'interrupted' | 'shared' | 'joined' | 'closed';
 
 /** Lists the user's own projects and joined reviews together, most recently changed first. */
 export async function listProjectItems(
@@ -15,12 +17,15 @@ export async function listProjectItems(
   return items.sort((left, right) => right.updatedAt - left.updatedAt);
 }
 
-export function getProjectStatus(item: ProjectListItem): ProjectStatus {
+export function getProjectStatus(
+  item: ProjectListItem,
+  upload: UploadState | undefined,
+): ProjectStatus {
   switch (item.shareStatus) {
     case null:
       return 'local';
     case 'uploading':
-      return 'uploading';
+      return upload?.status === 'failed' ? 'interrupted' : 'uploading';
     case 'active':
       return 'shared';
     case 'revoked':

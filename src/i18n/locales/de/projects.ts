@@ -11,6 +11,7 @@ export const projectsMessages: Translations['projects'] = {
   status: {
     local: 'Nur auf diesem Handy',
     uploading: 'Wird hochgeladen',
+    interrupted: 'Upload unterbrochen',
     shared: 'Abstimmung offen',
     reviewing: { one: '%{count} stimmt ab', other: '%{count} stimmen ab' },
     joined: 'Beigetreten',

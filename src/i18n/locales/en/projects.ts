@@ -8,6 +8,7 @@ export const projectsMessages = {
   status: {
     local: 'Only on this phone',
     uploading: 'Uploading',
+    interrupted: 'Upload interrupted',
     shared: 'Open for review',
     reviewing: { one: '%{count} reviewing', other: '%{count} reviewing' },
     joined: 'Joined',

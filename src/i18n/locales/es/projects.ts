@@ -10,6 +10,7 @@ export const projectsMessages: Translations['projects'] = {
   status: {
     local: 'Solo en este teléfono',
     uploading: 'Subiendo',
+    interrupted: 'Subida interrumpida',
     shared: 'Revisión abierta',
     reviewing: { one: '%{count} revisando', other: '%{count} revisando' },
     joined: 'Te uniste',

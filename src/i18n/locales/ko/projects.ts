@@ -10,6 +10,7 @@ export const projectsMessages: Translations['projects'] = {
   status: {
     local: '이 휴대폰에만 있음',
     uploading: '업로드 중',
+    interrupted: '업로드 중단됨',
     shared: '리뷰 진행 중',
     reviewing: { other: '%{count}명 리뷰 중' },
     joined: '참여 중',

@@ -1,0 +1,134 @@
+import { pressButton } from '@test/support/pressButton';
+import { createTestServices, renderApp } from '@test/support/renderApp';
+import { createTestProject } from '@test/support/testProject';
+import { insertTestShareRow, type ShareRowOptions } from '@test/support/testShareRow';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+async function renderOneProject(share?: ShareRowOptions) {
+  const services = await createTestServices();
+  const { projectId, photoIds, store } = await createTestProject(services, { title: 'Wedding' });
+  await services.decisions.applyDecisions(store, [
+    { photoId: photoIds[0], decision: 'keep' },
+    { photoId: photoIds[1], decision: 'skip' },
+  ]);
+  if (share) {
+    await insertTestShareRow(services.database, projectId, share);
+  }
+  return { ...(await renderApp({ services })), projectId };
+}
+
+async function pressMenuItem(name: string) {
+  await pressButton(/^Options for/);
+  await pressButton(name);
+}
+
+describe('list', () => {
+  it('shows the empty state without a project', async () => {
+    await renderApp();
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+  });
+
+  it('retries a failed load', async () => {
+    const services = await createTestServices();
+    const queryRows = jest
+      .spyOn(services.database, 'queryRows')
+      .mockRejectedValue(new Error('SQLITE_IOERR'));
+    await renderApp({ services });
+    queryRows.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+  });
+});
+
+describe('card', () => {
+  it('shows the counts and the progress', async () => {
+    await renderOneProject();
+
+    expect(await screen.findByText('1 kept · 1 skipped · 3 undecided')).toBeOnTheScreen();
+    expect(screen.getByText('40%')).toBeOnTheScreen();
+  });
+
+  it.each<[string, ShareRowOptions | undefined]>([
+    ['Only on this phone', undefined],
+    ['Uploading', { status: 'uploading' }],
+    ['Open for review', { status: 'active' }],
+    ['2 reviewing', { status: 'active', reviewerCount: 2 }],
+    ['Review closed', { status: 'revoked', reviewerCount: 2 }],
+  ])('shows "%s" for the share %j', async (expectedStatus, share) => {
+    await renderOneProject(share);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  it('opens Review', async () => {
+    const { getPathname, projectId } = await renderOneProject();
+
+    await pressButton(/^Wedding/);
+
+    expect(getPathname()).toBe(`/projects/${projectId}`);
+  });
+});
+
+describe('rename', () => {
+  it('shows the new title in the list', async () => {
+    await renderOneProject();
+    await pressMenuItem('Rename');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Lisbon');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Lisbon/ })).toBeOnTheScreen();
+  });
+
+  it('rejects a blank title beside the field', async () => {
+    await renderOneProject();
+    await pressMenuItem('Rename');
+    fireEvent.changeText(screen.getByLabelText('Title'), ' ');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('This can’t be empty.')).toBeOnTheScreen();
+  });
+});
+
+describe('delete', () => {
+  it('keeps the project when the user cancels', async () => {
+    await renderOneProject();
+    await pressMenuItem('Delete project');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: /^Wedding/ })).toBeOnTheScreen();
+  });
+
+  it('removes the project when the user confirms', async () => {
+    await renderOneProject();
+    await pressMenuItem('Delete project');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+  });
+
+  it('shows the pending cloud deletion of a shared project while offline', async () => {
+    const { platform } = await renderOneProject({ status: 'active' });
+    await act(async () => platform.networkMonitor.setValue(false));
+    await pressMenuItem('Delete project');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Cloud deletion pending')).toBeOnTheScreen();
+  });
+
+  it('delays the pending notice while online', async () => {
+    await renderOneProject({ status: 'active' });
+    await pressMenuItem('Delete project');
+
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Cloud deletion pending')).toBeNull();
+  });
+});
