@@ -32,7 +32,11 @@ function SegmentFill({ fraction, color }: ProgressSegment): ReactNode {
   const { colors } = useTheme();
   const width = `${convertToPercent(fraction)}%` as const;
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(width, { duration: 200 }) }));
-  return <Animated.View style={[{ backgroundColor: colors[color] }, widthStyle]} />;
+  return (
+    <Animated.View
+      style={[{ borderRadius: RADII.full, backgroundColor: colors[color] }, widthStyle]}
+    />
+  );
 }
 
 export function SegmentedProgressBar({

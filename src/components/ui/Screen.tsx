@@ -1,10 +1,9 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useOverlayStore } from '@/hooks/useOverlayStore';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { createThemedStyles, SCREEN_MARGIN, SPACING } from '@/theme';
 
 interface ScreenProps {
@@ -33,16 +32,13 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const overlayStore = useOverlayStore();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
   const footerHeight = hasFooter ? measuredFooterHeight : 0;
   const contentInset = hasFooter || isEdgeToEdge ? 0 : insets.bottom;
   const footerInset = Math.max(insets.bottom, SPACING.md);
 
-  useFocusEffect(
-    useCallback(() => overlayStore.setState({ footerHeight }), [overlayStore, footerHeight]),
-  );
+  useToastClearance(footerHeight);
 
   return (
     <View

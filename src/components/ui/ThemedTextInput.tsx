@@ -19,23 +19,34 @@ export const IsInsideSheetContext = createContext(false);
 const LibraryTextInput = BottomSheetTextInput as ComponentType<ThemedTextInputProps>;
 
 /**
- * Props cross the sheet's portal one render late. Without a local copy of `value`, each keystroke
- * would be reverted for that render, which moves the caret and interrupts Korean composition.
+ * Props cross the sheet's portal late, and a stale `value` would move the caret and interrupt
+ * Korean composition. So the input shows what was typed until `value` catches up or is replaced.
  */
-function SheetTextInput({ value, onChangeText, ...inputProps }: ThemedTextInputProps): ReactNode {
-  const [localValue, setLocalValue] = useState(value);
+function SheetTextInput({
+  value = '',
+  onChangeText,
+  ...inputProps
+}: ThemedTextInputProps): ReactNode {
+  const [pendingValues, setPendingValues] = useState<string[]>([]);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
+    const pendingIndex = pendingValues.lastIndexOf(value);
+    setPendingValues(pendingIndex === -1 ? [] : pendingValues.slice(pendingIndex + 1));
     setPreviousValue(value);
-    setLocalValue(value);
   }
 
   function handleChangeText(text: string): void {
-    setLocalValue(text);
+    setPendingValues((values) => [...values, text]);
     onChangeText?.(text);
   }
 
-  return <LibraryTextInput value={localValue} onChangeText={handleChangeText} {...inputProps} />;
+  return (
+    <LibraryTextInput
+      value={pendingValues.at(-1) ?? value}
+      onChangeText={handleChangeText}
+      {...inputProps}
+    />
+  );
 }
 
 /** A sheet rises above the keyboard only for its own input component. */
