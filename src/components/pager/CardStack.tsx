@@ -99,7 +99,14 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
   }
 
   return (
-    <View onLayout={handleLayout} style={[styles.viewport, !currentPhotoId && styles.inactive]}>
+    <View
+      onLayout={handleLayout}
+      style={[
+        StyleSheet.absoluteFill,
+        isZoomed && styles.clipped,
+        !currentPhotoId && styles.inactive,
+      ]}
+    >
       {currentPhotoId !== undefined && (
         <PhotoAccessibilityTarget
           index={currentIndex}
@@ -122,6 +129,6 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewport: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  clipped: { overflow: 'hidden' },
   inactive: { pointerEvents: 'none' },
 });

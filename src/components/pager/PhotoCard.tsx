@@ -1,5 +1,5 @@
 import type { ImageLoadEventData } from 'expo-image';
-import { memo, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -30,10 +30,11 @@ const HIGH_RESOLUTION_FRAME: ViewStyle = {
   transform: [{ scale: 1 / DOUBLE_TAP_SCALE }],
 };
 
-/** Renders an image that fills its parent without cropping, and passes it `onLoad`. */
+/** Renders an image that fills its parent without cropping, and passes it both callbacks. */
 export type RenderImage = (
   photoId: string,
   onLoad: (event: ImageLoadEventData) => void,
+  onError: () => void,
 ) => ReactNode;
 
 interface PhotoCardProps {
@@ -55,16 +56,26 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
   const { motion, currentCardSize, renderImage, getImageSize } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  const [loadedSize, setLoadedSize] = useState<Size>();
-  const handleLoad = useCallback((event: ImageLoadEventData) => setLoadedSize(event.source), []);
-  const image = useMemo(() => renderImage(photoId, handleLoad), [renderImage, photoId, handleLoad]);
+  const [{ imageSize, hasLoaded }, setImageState] = useState(() => ({
+    imageSize: getImageSize?.(photoId),
+    hasLoaded: false,
+  }));
+  const image = useMemo(
+    () =>
+      renderImage(
+        photoId,
+        ({ source }) => setImageState({ imageSize: source, hasLoaded: true }),
+        // Without an image size the card fills the viewport, which leaves room for the message.
+        () => setImageState({ imageSize: undefined, hasLoaded: false }),
+      ),
+    [renderImage, photoId],
+  );
 
   const viewportWidth = viewport.width;
-  const { width, height } = fitImage(loadedSize ?? getImageSize?.(photoId), {
+  const { width, height } = fitImage(imageSize, {
     width: isFullScreen ? viewportWidth : viewportWidth - 2 * SPACING.sm,
     height: viewport.height,
   });
-  const hasLoaded = loadedSize !== undefined;
 
   useEffect(() => {
     if (isCurrent && hasLoaded) {
@@ -82,7 +93,11 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
   });
 
   return (
-    <View aria-hidden={!isCurrent} style={[styles.slot, !isCurrent && styles.inactive]}>
+    <View
+      testID={isCurrent ? 'current-card' : undefined}
+      aria-hidden={!isCurrent}
+      style={[styles.slot, !isCurrent && styles.inactive]}
+    >
       <Animated.View
         style={[styles.card, !isFullScreen && styles.rounded, { width, height }, poseStyle]}
       >

@@ -12,6 +12,7 @@ import { SPACING } from '@/theme';
 
 import { CardStack, type CardStackHandle } from './CardStack';
 import { DecisionBar } from './DecisionBar';
+import { PagerControls } from './PagerControls';
 import type { Size, SwipeDecision } from './pagerGeometry';
 import type { RenderImage } from './PhotoCard';
 import { SwipeTutorial } from './SwipeTutorial';
@@ -115,23 +116,25 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
       </View>
       <View style={isFullScreen && styles.hidden}>
         {hasPhoto && props.details}
-        {!isEmpty && (
-          <>
-            <ThumbnailStrip
-              photoIds={photoIds}
-              currentIndex={currentIndex}
-              renderThumbnail={props.renderThumbnail}
-              onSelect={showIndex}
-            />
-            <DecisionBar
-              canDecide={hasPhoto}
-              canUndo={props.canUndo}
-              onDecide={decideCurrentCard}
-              onUndo={handleUndo}
-            />
-          </>
-        )}
-        {props.footer}
+        <PagerControls>
+          {!isEmpty && (
+            <>
+              <ThumbnailStrip
+                photoIds={photoIds}
+                currentIndex={currentIndex}
+                renderThumbnail={props.renderThumbnail}
+                onSelect={showIndex}
+              />
+              <DecisionBar
+                canDecide={hasPhoto}
+                canUndo={props.canUndo}
+                onDecide={decideCurrentCard}
+                onUndo={handleUndo}
+              />
+            </>
+          )}
+          {props.footer}
+        </PagerControls>
       </View>
     </>
   );

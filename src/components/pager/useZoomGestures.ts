@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Gesture, type GestureType } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
@@ -8,7 +8,7 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { clampZoom, NO_ZOOM, zoomAtPoint, type Size, type Zoom } from './pagerGeometry';
 
@@ -49,15 +49,19 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
     (isActive) => scheduleOnRN(setIsZoomed, isActive),
   );
 
-  useEffect(() => zoom.set(NO_ZOOM), [zoom, photoId, viewport.width, viewport.height]);
-
-  const gestures = useMemo(() => {
-    function limitZoom(nextZoom: Zoom): Zoom {
+  const limitZoom = useCallback(
+    (nextZoom: Zoom) => {
       'worklet';
       const size = cardSize.get();
       return size ? clampZoom(nextZoom, size, viewport) : NO_ZOOM;
-    }
+    },
+    [cardSize, viewport],
+  );
 
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, photoId]);
+  useEffect(() => scheduleOnUI(() => zoom.set(limitZoom(zoom.get()))), [zoom, limitZoom]);
+
+  const gestures = useMemo(() => {
     const pinch = Gesture.Pinch()
       .withTestId('zoom-pinch')
       .onChange(({ scaleChange, focalX, focalY }) => {

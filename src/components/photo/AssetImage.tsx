@@ -8,7 +8,10 @@ import { useServices } from '@/hooks/useServices';
 
 import { AssetProblemIcon, AssetProblemView, CloudDownloadView } from './AssetPlaceholders';
 
-interface AssetImageProps extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'onLoad'> {
+interface AssetImageProps extends Pick<
+  ImageProps,
+  'contentFit' | 'contentPosition' | 'onLoad' | 'onError'
+> {
   assetId: string;
   /** `full` defaults to no cropping and explains a failure. `thumbnail` shows only an icon. */
   size: 'thumbnail' | 'full';
@@ -23,6 +26,7 @@ export function AssetImage({
   contentFit = size === 'full' ? 'contain' : 'cover',
   contentPosition,
   onLoad,
+  onError,
   fallback,
 }: AssetImageProps): ReactNode {
   const { photoLibrary } = useServices().platform;
@@ -58,7 +62,10 @@ export function AssetImage({
           markLoaded();
           onLoad?.(event);
         }}
-        onError={handleLoadError}
+        onError={(event) => {
+          void handleLoadError();
+          onError?.(event);
+        }}
         style={StyleSheet.absoluteFill}
       />
     </>

@@ -95,5 +95,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   padded: { gap: SPACING.sm, padding: SPACING.lg },
-  message: { maxWidth: 280 },
+  message: { maxWidth: 250, marginBottom: SPACING.xs },
 }));

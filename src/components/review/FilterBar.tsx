@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,10 +9,11 @@ import { useProjectState } from '@/hooks/useProjectStore';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslation } from '@/i18n';
 import { PHOTO_FILTERS, type PhotoFilter } from '@/store/photoFilters';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 /** Leaves part of the previous chip visible before the selected one. */
 const SELECTED_CHIP_INSET = 120;
+const FADE_WIDTH = 28;
 
 function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +33,7 @@ function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
 
 export const FilterBar = memo(function FilterBar(): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const selectedFilter = useReviewState((state) => state.filter);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -55,28 +58,48 @@ export const FilterBar = memo(function FilterBar(): ReactNode {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="radiogroup"
-      aria-label={t('review.filterLabel')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
-      {PHOTO_FILTERS.map((filter) => (
-        <View
-          key={filter}
-          onLayout={(event) => handleChipLayout(filter, event.nativeEvent.layout.x)}
-        >
-          <FilterChip filter={filter} />
-        </View>
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        aria-label={t('review.filterLabel')}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {PHOTO_FILTERS.map((filter) => (
+          <View
+            key={filter}
+            onLayout={(event) => handleChipLayout(filter, event.nativeEvent.layout.x)}
+          >
+            <FilterChip filter={filter} />
+          </View>
+        ))}
+      </ScrollView>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.overflowFade}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  chips: {
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: FADE_WIDTH,
+    paddingBottom: SPACING.xs,
+  },
+  // Shows that the bar scrolls even when a chip ends exactly at the screen's edge.
+  overflowFade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
 });

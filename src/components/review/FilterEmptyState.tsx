@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { Button, EmptyState, type ArtTone, type IconName } from '@/components/ui';
 import { useOpenProjectRoute, type ProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { useReviewSession, useReviewState } from '@/hooks/review/useReviewSession';
+import { useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation, type TranslationKey } from '@/i18n';
 import type { PhotoFilter } from '@/store/photoFilters';
+import { listPhotos } from '@/store/projectStore';
 
 interface EmptyStateContent {
   icon: IconName;
@@ -41,12 +43,14 @@ export function FilterEmptyState(): ReactNode {
   const openRoute = useOpenProjectRoute();
   const { selectFilter } = useReviewSession();
   const filter = useReviewState((state) => state.filter);
-  const { icon, tone, link } = CONTENT_BY_FILTER[filter];
+  const isFullyAnalyzed = useProjectState((state) => listPhotos(state).every(({ hint }) => hint));
+  const content = CONTENT_BY_FILTER[filter];
+  const link = content.link === AI_REVIEW_LINK && isFullyAnalyzed ? undefined : content.link;
 
   return (
     <EmptyState
-      icon={icon}
-      tone={tone}
+      icon={content.icon}
+      tone={content.tone}
       title={t(`review.empty.${filter}.title`)}
       message={t(`review.empty.${filter}.message`)}
     >

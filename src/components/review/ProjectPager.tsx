@@ -64,8 +64,13 @@ export function ProjectPager({
     [store],
   );
   const renderImage = useCallback<RenderImage>(
-    (photoId, onLoad) => (
-      <AssetImage assetId={getStoredPhoto(photoId).assetId} size="full" onLoad={onLoad} />
+    (photoId, onLoad, onError) => (
+      <AssetImage
+        assetId={getStoredPhoto(photoId).assetId}
+        size="full"
+        onLoad={onLoad}
+        onError={onError}
+      />
     ),
     [getStoredPhoto],
   );
