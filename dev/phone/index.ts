@@ -6,7 +6,8 @@ import { registerApp } from '@/registerApp';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { getDevApiUrl } from './devApiUrl';
 
-const platform = createNativePlatform(getDevApiUrl(Constants.expoConfig?.hostUri));
+const apiUrl = getDevApiUrl(Constants.expoConfig?.hostUri, process.env.EXPO_PUBLIC_API_PORT);
+const platform = createNativePlatform(apiUrl);
 
 registerApp({
   ...platform,
