@@ -141,9 +141,8 @@ function createReleaseConfig(apiUrl: URL): ExpoConfig {
 
 /** Expo CLI sets `NODE_ENV` to `production` for a release bundle, which then requires `API_URL`. */
 export default function createConfig(): ExpoConfig {
-  const { API_URL, NODE_ENV } = process.env;
-  if (!API_URL && NODE_ENV !== 'production') {
+  if (!process.env.API_URL && process.env.NODE_ENV !== 'production') {
     return baseConfig;
   }
-  return createReleaseConfig(parseApiUrl(API_URL));
+  return createReleaseConfig(parseApiUrl(process.env.API_URL));
 }
