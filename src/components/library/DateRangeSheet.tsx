@@ -1,13 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+// React Native's own ScrollView loses its drag to the sheet's gesture on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Button, Chip, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { formatDayRange } from '@/i18n/formatDayRange';
 import { DAY_RANGE_PRESETS, getPresetRanges, type DayRange } from '@/services/projects/dayRange';
-import { SPACING } from '@/theme';
+import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { RangeCalendar } from './RangeCalendar';
 
@@ -31,7 +33,14 @@ function DateRangeForm({
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('library.dates')} style={styles.presets}>
+      <ScrollView
+        role="radiogroup"
+        aria-label={t('library.dates')}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.presetBar}
+        contentContainerStyle={styles.presets}
+      >
         {DAY_RANGE_PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -41,23 +50,23 @@ function DateRangeForm({
             onPress={() => onApply(presetRanges[preset])}
           />
         ))}
-      </View>
-      <View>
-        <RangeCalendar
-          range={range}
-          initialTime={appliedRange?.lastDay ?? latestCaptureTime ?? currentTime}
-          maxTime={Math.max(currentTime, latestCaptureTime ?? 0)}
-          onChange={setRange}
+      </ScrollView>
+      <RangeCalendar
+        range={range}
+        initialTime={appliedRange?.lastDay ?? latestCaptureTime ?? currentTime}
+        maxTime={Math.max(currentTime, latestCaptureTime ?? 0)}
+        onChange={setRange}
+      />
+      <View style={styles.footer}>
+        <Button
+          label={t('library.calendar.apply')}
+          isDisabled={range === null}
+          onPress={() => onApply(range)}
         />
         <Text aria-live="polite" variant="small" color="textSecondary" align="center">
           {range ? formatDayRange(translator, range) : t('library.calendar.instruction')}
         </Text>
       </View>
-      <Button
-        label={t('library.calendar.apply')}
-        isDisabled={range === null}
-        onPress={() => onApply(range)}
-      />
     </>
   );
 }
@@ -77,5 +86,7 @@ export function DateRangeSheet({ isOpen, onClose, ...formProps }: DateRangeSheet
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  presetBar: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.sm },
+  presets: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  footer: { gap: SPACING.sm, marginTop: -SPACING.sm },
 });

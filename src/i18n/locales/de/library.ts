@@ -7,11 +7,11 @@ export const libraryMessages: Translations['library'] = {
   limitedAlbums: 'Erlaube in den Einstellungen den vollen Fotozugriff, um alle Alben zu sehen.',
   dates: 'Zeitraum',
   searchPhotos: 'Fotos suchen',
-  selectAll: 'Alle wählen',
-  clearSelection: 'Aufheben',
+  selectAll: 'Alle',
+  clearSelection: 'Keine',
   selectionCleared: 'Auswahl aufgehoben',
   selectDay: 'Tag wählen',
-  deselectDay: 'Tag abwählen',
+  deselectDay: 'Abwählen',
   undated: 'Ohne Datum',
   partialPhotoCount: '%{photoCount}+ Fotos',
   alreadyAdded: 'Dabei',
@@ -24,7 +24,7 @@ export const libraryMessages: Translations['library'] = {
   },
   limit: {
     title: 'Limit erreicht',
-    message: 'Ein Projekt fasst bis zu %{limit} Fotos. Wähle einige ab, um Platz zu schaffen.',
+    message: 'Ein Projekt fasst %{limit} Fotos. Wähle für weitere einige ab.',
   },
   permission: {
     requestTitle: 'Wähle aus deinen Fotos',
@@ -35,7 +35,7 @@ export const libraryMessages: Translations['library'] = {
     deniedMessage:
       'Für eine Auswahl muss Shortroll deine Fotos sehen. Erlaube den Zugriff in den Einstellungen und komm dann zurück.',
     openSettings: 'Einstellungen öffnen',
-    limitedMessage: 'Du siehst nur die freigegebenen Fotos.',
+    limitedMessage: 'Du siehst nur freigegebene Fotos.',
     manageSelection: 'Mehr Fotos freigeben',
   },
   empty: {
