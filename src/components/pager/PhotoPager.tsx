@@ -87,7 +87,7 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
 
   return (
     <>
-      <View style={isFullScreen && styles.hidden}>{props.header}</View>
+      {!isFullScreen && props.header}
       <View style={styles.viewport}>
         {!hasPhoto && (isEmpty && emptyState ? emptyState : props.summary)}
         <CardStack
@@ -117,7 +117,8 @@ export function PhotoPager(props: PhotoPagerProps): ReactNode {
       <View style={isFullScreen && styles.hidden}>
         {hasPhoto && props.details}
         <PagerControls>
-          {!isEmpty && (
+          {/* Unmounted in full screen, because a hidden native scroll view loses its offset. */}
+          {!isEmpty && !isFullScreen && (
             <>
               <ThumbnailStrip
                 photoIds={photoIds}

@@ -62,17 +62,20 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
   useEffect(() => scheduleOnUI(() => zoom.set(limitZoom(zoom.get()))), [zoom, limitZoom]);
 
   const gestures = useMemo(() => {
+    function resetSlightZoom(): void {
+      'worklet';
+      const { scale } = zoom.get();
+      if (scale > 1 && scale < MIN_RETAINED_SCALE) {
+        zoom.set(withTiming(NO_ZOOM, ZOOM_TIMING));
+      }
+    }
+
     const pinch = Gesture.Pinch()
-      .withTestId('zoom-pinch')
       .onChange(({ scaleChange, focalX, focalY }) => {
         const scale = zoom.get().scale * scaleChange;
         zoom.set(limitZoom(zoomAtPoint(zoom.get(), scale, { x: focalX, y: focalY }, viewport)));
       })
-      .onEnd(() => {
-        if (zoom.get().scale < MIN_RETAINED_SCALE) {
-          zoom.set(withTiming(NO_ZOOM, ZOOM_TIMING));
-        }
-      });
+      .onEnd(resetSlightZoom);
 
     const pan = Gesture.Pan()
       .averageTouches(true)
@@ -81,7 +84,8 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
         if (scale > 1) {
           zoom.set(limitZoom({ scale, x: x + changeX, y: y + changeY }));
         }
-      });
+      })
+      .onEnd(resetSlightZoom);
 
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)

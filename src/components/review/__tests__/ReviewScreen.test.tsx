@@ -105,6 +105,16 @@ describe('decisions', () => {
   });
 });
 
+it('hides the controls on a tap of the loaded photo', async () => {
+  await renderProject();
+  const nativeEvent = { source: { width: 4000, height: 3000 } };
+  fireEvent(screen.getByTestId('full-image'), 'load', { nativeEvent });
+
+  await runAndFlush(() => fireGestureHandler(getByGestureTestId('single-tap')));
+
+  expect(screen.queryByLabelText('Keep')).toBeNull();
+});
+
 describe('photo details', () => {
   it('shows no face chip without a hint', async () => {
     await renderProject();
