@@ -6,6 +6,7 @@ import type { PixelSource } from './pixelImage';
 
 const DEVICE_TILING: TilingOptions = {
   levelLongEdges: [192, 352],
+  detailLevel: { longEdge: 512, minFaceCount: 1 },
   minTileOverlap: 32,
   minScore: 0.6,
 };

@@ -11,7 +11,7 @@ export function computeQuantile(values: readonly number[], fraction: number): nu
   if (values.length === 0) {
     return 0;
   }
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   const rank = fraction * (sorted.length - 1);
   return interpolateValues(sorted[Math.floor(rank)]!, sorted[Math.ceil(rank)]!, rank % 1);
 }

@@ -15,6 +15,8 @@ const REGRESSOR = {
   rightEyeY: 5,
   leftEyeX: 6,
   leftEyeY: 7,
+  mouthX: 10,
+  mouthY: 11,
 };
 const INPUT_CHANNEL_COUNT = 3;
 
@@ -49,14 +51,14 @@ function decodeAnchor(output: FaceModelOutput, anchorIndex: number, tile: Tile):
     output.regressors[anchorIndex * REGRESSORS_PER_ANCHOR + REGRESSOR[name]]!;
   const anchorX = ((anchorIndex % ANCHORS_PER_ROW) + 0.5) * ANCHOR_STRIDE;
   const anchorY = (Math.floor(anchorIndex / ANCHORS_PER_ROW) + 0.5) * ANCHOR_STRIDE;
+  const eyesX = (getRegressor('rightEyeX') + getRegressor('leftEyeX')) / 2;
+  const eyesY = (getRegressor('rightEyeY') + getRegressor('leftEyeY')) / 2;
   return {
     centerX: tile.left + anchorX + getRegressor('x'),
     centerY: tile.top + anchorY + getRegressor('y'),
     size: (getRegressor('width') + getRegressor('height')) / 2,
-    rotation: Math.atan2(
-      getRegressor('leftEyeY') - getRegressor('rightEyeY'),
-      getRegressor('leftEyeX') - getRegressor('rightEyeX'),
-    ),
+    // The line through the eyes is degenerate in profile; the axis from eyes to mouth is not.
+    rotation: Math.atan2(eyesX - getRegressor('mouthX'), getRegressor('mouthY') - eyesY),
     score: 1 / (1 + Math.exp(-output.logits[anchorIndex]!)),
   };
 }

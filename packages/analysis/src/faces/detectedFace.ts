@@ -6,7 +6,7 @@ export interface SquareRegion {
   centerX: number;
   centerY: number;
   size: number;
-  /** Clockwise, in radians. For a face, the slope of the line through the eyes. */
+  /** Clockwise, in radians. */
   rotation: number;
 }
 

@@ -1,7 +1,7 @@
 import type { PixelImage } from '../pixelImage';
 import { computeMean } from '../statistics';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -39,24 +39,32 @@ const EYES = [
 ] as const;
 const OUTER_EYE_CORNERS = [33, 263] as const;
 const MOUTH_CORNERS = [61, 291] as const;
+const NOSE_BRIDGE = 168;
 
-const MAX_CLOSED_EYE_ASPECT_RATIO = 0.2;
-const MIN_SMILE_WIDTH_RATIO = 0.65;
+/** The nearer eye corner's distance from the nose, over the further one's. 1 is frontal. */
+const MIN_FRONTAL_SYMMETRY = 0.5;
+/** Mouth width over the distance between the outer eye corners. */
+const MIN_SMILE_WIDTH_RATIO = 0.68;
+/** Eye height over eye width. A smile narrows open eyes. */
+const MIN_OPEN_EYE_ASPECT_RATIO = { neutral: 0.2, smiling: 0.17 };
 
-export function classifyExpression(landmarks: FaceLandmarks): Expression {
+/** Returns null for a face in profile, as in a kiss, where the mesh guesses the hidden half. */
+export function classifyExpression(landmarks: FaceLandmarks): Expression | null {
   const measureDistance = ([startIndex, endIndex]: LandmarkPair): number => {
     const start = landmarks[startIndex]!;
     const end = landmarks[endIndex]!;
     return Math.hypot(end.x - start.x, end.y - start.y);
   };
-  const eyeAspectRatio = computeMean(
-    EYES.map(
-      ({ corners, lids }) => computeMean(lids.map(measureDistance)) / measureDistance(corners),
-    ),
+
+  const halfSpans = OUTER_EYE_CORNERS.map((corner) => measureDistance([NOSE_BRIDGE, corner]));
+  if (Math.min(...halfSpans) / Math.max(...halfSpans) < MIN_FRONTAL_SYMMETRY) {
+    return null;
+  }
+  const isSmiling =
+    measureDistance(MOUTH_CORNERS) / measureDistance(OUTER_EYE_CORNERS) >= MIN_SMILE_WIDTH_RATIO;
+  const eyeAspectRatios = EYES.map(
+    ({ corners, lids }) => computeMean(lids.map(measureDistance)) / measureDistance(corners),
   );
-  return {
-    hasClosedEyes: eyeAspectRatio < MAX_CLOSED_EYE_ASPECT_RATIO,
-    isSmiling:
-      measureDistance(MOUTH_CORNERS) / measureDistance(OUTER_EYE_CORNERS) >= MIN_SMILE_WIDTH_RATIO,
-  };
+  const minOpenRatio = MIN_OPEN_EYE_ASPECT_RATIO[isSmiling ? 'smiling' : 'neutral'];
+  return { hasClosedEyes: computeMean(eyeAspectRatios) < minOpenRatio, isSmiling };
 }
