@@ -52,6 +52,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xxxl}
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           refreshControl={refreshControl}
           style={styles.content}
           contentContainerStyle={[
