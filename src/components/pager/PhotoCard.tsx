@@ -98,10 +98,10 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
       aria-hidden={!isCurrent}
       style={[styles.slot, !isCurrent && styles.inactive]}
     >
-      <Animated.View
-        style={[styles.card, !isFullScreen && styles.rounded, { width, height }, poseStyle]}
-      >
-        <View style={[styles.imageFrame, isZoomed && HIGH_RESOLUTION_FRAME]}>{image}</View>
+      <Animated.View style={[{ width, height }, poseStyle]}>
+        <View style={[styles.clip, !isFullScreen && styles.rounded]}>
+          <View style={[styles.imageFrame, isZoomed && HIGH_RESOLUTION_FRAME]}>{image}</View>
+        </View>
         {decision !== 'undecided' && !isZoomed && (
           <Badge
             aria-hidden
@@ -122,7 +122,7 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
 const useStyles = createThemedStyles(({ colors }) => ({
   slot: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   inactive: { pointerEvents: 'none' },
-  card: { overflow: 'hidden', backgroundColor: colors.surface },
+  clip: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   rounded: { borderRadius: RADII.card },
   imageFrame: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
   decisionLabel: { position: 'absolute', top: SPACING.md, right: SPACING.md },

@@ -13,18 +13,13 @@ export function SwipeTutorial({ onDismiss }: { onDismiss: () => void }): ReactNo
     <View style={styles.overlay}>
       <View style={styles.directions}>
         <View style={styles.direction}>
-          <IconCircle
-            icon="arrow-back"
-            size={52}
-            color="onLightOverlay"
-            background="lightOverlay"
-          />
+          <IconCircle icon="arrow-back" color="onLightOverlay" background="lightOverlay" />
           <Text variant="label" color="onDarkOverlay" align="center">
             {t('review.tutorial.skip')}
           </Text>
         </View>
         <View style={styles.direction}>
-          <IconCircle icon="arrow-forward" size={52} color="onKeep" background="keep" />
+          <IconCircle icon="arrow-forward" color="onKeep" background="keep" />
           <Text variant="label" color="onDarkOverlay" align="center">
             {t('review.tutorial.keep')}
           </Text>
@@ -51,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: '4%',
+    gap: '3%',
     paddingHorizontal: SPACING.sm,
     backgroundColor: colors.darkOverlay,
     pointerEvents: 'box-none',

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,7 +8,9 @@ import { useProjectState } from '@/hooks/useProjectStore';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTranslation } from '@/i18n';
 import { PHOTO_FILTERS, type PhotoFilter } from '@/store/photoFilters';
-import { SPACING, useTheme } from '@/theme';
+import { SPACING } from '@/theme';
+
+import { ScrollEdgeFade } from './ScrollEdgeFade';
 
 /** Leaves part of the previous chip visible before the selected one. */
 const SELECTED_CHIP_INSET = 120;
@@ -33,7 +34,6 @@ function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
 
 export const FilterBar = memo(function FilterBar(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const selectedFilter = useReviewState((state) => state.filter);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -76,12 +76,7 @@ export const FilterBar = memo(function FilterBar(): ReactNode {
           </View>
         ))}
       </ScrollView>
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.overflowFade}
-      />
+      <ScrollEdgeFade width={FADE_WIDTH} />
     </View>
   );
 });
@@ -92,14 +87,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: FADE_WIDTH,
     paddingBottom: SPACING.xs,
-  },
-  // Shows that the bar scrolls even when a chip ends exactly at the screen's edge.
-  overflowFade: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: FADE_WIDTH,
-    pointerEvents: 'none',
   },
 });

@@ -10,6 +10,7 @@ import { SIZES, SPACING } from '@/theme';
 import { DetailChipButton } from './DetailChipButton';
 import { HintChips } from './HintChips';
 import { PhotoTally } from './PhotoTally';
+import { ScrollEdgeFade } from './ScrollEdgeFade';
 
 const CHIP_GAP = 6;
 
@@ -21,15 +22,18 @@ export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
 
   return (
     <View style={styles.details}>
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.hints}
-      >
-        <HintChips photo={photo} />
-      </ScrollView>
+      <View style={styles.hintArea}>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.hints}
+        >
+          <HintChips photo={photo} />
+        </ScrollView>
+        <ScrollEdgeFade width={SPACING.lg} />
+      </View>
       <PhotoTally photo={photo} />
       {photo.noteCount > 0 && (
         <DetailChipButton
@@ -45,10 +49,11 @@ export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'center', gap: CHIP_GAP, paddingRight: SPACING.lg },
+  hintArea: { flex: 1 },
   hints: {
     alignItems: 'center',
     gap: CHIP_GAP,
     minHeight: SIZES.touchTarget,
-    paddingLeft: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
 });
