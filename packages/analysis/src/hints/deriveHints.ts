@@ -1,8 +1,9 @@
 import type { PhotoMeasurements } from '../measurements';
-import { findDefect } from './defects';
+import { findDefect, findOnlyGoodShots } from './defects';
 import { rankGroup } from './groupRanking';
 import type { DerivedHint, MeasuredPhoto, Recommendation } from './hint';
 import { findSimilarGroups } from './similarGroups';
+import { createTimeline } from './timeline';
 
 function recommendUngroupedPhoto(measurements: PhotoMeasurements): Recommendation {
   const defect = findDefect(measurements);
@@ -44,12 +45,22 @@ function createGroupHints(group: readonly MeasuredPhoto[]): DerivedHint[] {
   }));
 }
 
+function createOnlyGoodShotHint(photo: MeasuredPhoto): DerivedHint {
+  const hint = createUngroupedHint(photo);
+  return hint.reason ? hint : { ...hint, suggestion: 'keep', reason: 'only_good_shot' };
+}
+
 /**
  * Returns one hint for each photo of a project, in the order of `photos`. A photo's hint does not
  * depend on that order. Device and cloud measurements may be mixed.
  */
 export function deriveHints(photos: readonly MeasuredPhoto[]): DerivedHint[] {
-  const groupHints = findSimilarGroups(photos).flatMap(createGroupHints);
-  const hintsByPhotoId = new Map(groupHints.map((hint) => [hint.photoId, hint]));
+  const timeline = createTimeline(photos);
+  const onlyGoodShotHints = findOnlyGoodShots(timeline).map(createOnlyGoodShotHint);
+  const groupHints = findSimilarGroups(timeline).flatMap(createGroupHints);
+  // Later entries take precedence.
+  const hintsByPhotoId = new Map(
+    [...onlyGoodShotHints, ...groupHints].map((hint) => [hint.photoId, hint]),
+  );
   return photos.map((photo) => hintsByPhotoId.get(photo.photoId) ?? createUngroupedHint(photo));
 }

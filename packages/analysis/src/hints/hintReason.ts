@@ -7,6 +7,7 @@ export const HINT_REASONS = [
   'closed_eyes',
   // A photo outside a similar group.
   'everyone_smiling',
+  'only_good_shot',
   // The best frame of a similar group.
   'sharpest_in_group',
   'sharpest_faces_in_group',

@@ -1,28 +1,17 @@
 import { computeHammingDistance, parseHash, type ParsedHash } from '../hammingDistance';
-import type { MeasuredPhoto } from './hint';
+import { isWithinRetakeInterval, type TimedPhoto } from './timeline';
 
 export const MAX_SIMILAR_HASH_DISTANCE = 10;
-const MAX_SIMILAR_INTERVAL_MS = 10_000;
 
 /** An element of a disjoint-set forest. A root has no `parent`. */
 interface PhotoNode {
-  photo: MeasuredPhoto;
-  takenAt: number;
+  photo: TimedPhoto;
   hash: ParsedHash;
   parent: PhotoNode | null;
 }
 
-function createSortedNodes(photos: readonly MeasuredPhoto[]): PhotoNode[] {
-  const nodes: PhotoNode[] = [];
-  for (const photo of photos) {
-    if (photo.takenAt !== null) {
-      const hash = parseHash(photo.measurements.perceptualHash);
-      nodes.push({ photo, takenAt: photo.takenAt, hash, parent: null });
-    }
-  }
-  return nodes.sort(
-    (a, b) => a.takenAt - b.takenAt || (a.photo.photoId < b.photo.photoId ? -1 : 1),
-  );
+function createNode(photo: TimedPhoto): PhotoNode {
+  return { photo, hash: parseHash(photo.measurements.perceptualHash), parent: null };
 }
 
 function findRoot(node: PhotoNode): PhotoNode {
@@ -38,7 +27,7 @@ function mergeWithEarlierNodes(nodes: readonly PhotoNode[], nodeIndex: number): 
   let root = node;
   for (let index = nodeIndex - 1; index >= 0; index--) {
     const earlier = nodes[index]!;
-    if (node.takenAt - earlier.takenAt > MAX_SIMILAR_INTERVAL_MS) {
+    if (!isWithinRetakeInterval(node.photo, earlier.photo)) {
       return;
     }
     const earlierRoot = findRoot(earlier);
@@ -54,13 +43,13 @@ function mergeWithEarlierNodes(nodes: readonly PhotoNode[], nodeIndex: number): 
 
 /**
  * Returns the connected components, of two or more photos, of the relation "within 10 s and within
- * Hamming distance 10". Each is sorted by capture time, then by `photoId`.
+ * Hamming distance 10". Each keeps the order of `timeline`.
  */
-export function findSimilarGroups(photos: readonly MeasuredPhoto[]): MeasuredPhoto[][] {
-  const nodes = createSortedNodes(photos);
+export function findSimilarGroups(timeline: readonly TimedPhoto[]): TimedPhoto[][] {
+  const nodes = timeline.map(createNode);
   nodes.forEach((_, index) => mergeWithEarlierNodes(nodes, index));
 
-  const groupsByRoot = new Map<PhotoNode, MeasuredPhoto[]>();
+  const groupsByRoot = new Map<PhotoNode, TimedPhoto[]>();
   for (const node of nodes) {
     const root = findRoot(node);
     const group = groupsByRoot.get(root) ?? [];
