@@ -66,7 +66,7 @@ test('preview keeps the API unreachable across a restart while offline', async (
   await device.restartApp();
 
   const errorCode = await device.page.evaluate(() =>
-    window.services.session.requestCode('offline@example.com').catch((error) => error.code),
+    window.services.session.requestCode('offline@example.com', 'en').catch((error) => error.code),
   );
 
   expect(errorCode).toBe('network_error');
@@ -78,7 +78,7 @@ test('preview shows the sign-in code beside the phone on a wide window', async (
   server,
 }) => {
   const { page } = await openDevice();
-  await page.evaluate(() => window.services.session.requestCode('panel@example.com'));
+  await page.evaluate(() => window.services.session.requestCode('panel@example.com', 'en'));
 
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.reload();

@@ -58,6 +58,20 @@ function matchesQuery(asset: LibraryAsset, query: CatalogQuery): boolean {
   );
 }
 
+/** Stops at the end of the page, so that the first page costs the same at any library size. */
+function selectPage(assets: LibraryAsset[], query: CatalogQuery): LibraryAsset[] {
+  const matches: LibraryAsset[] = [];
+  for (const asset of assets) {
+    if (matches.length === query.offset + query.limit) {
+      break;
+    }
+    if (matchesQuery(asset, query)) {
+      matches.push(asset);
+    }
+  }
+  return matches.slice(query.offset);
+}
+
 export function createCatalog(files: LibraryAsset[]): Catalog {
   const sortedFiles = files.toSorted(compareNewestFirst);
   const relativePaths = new Set(files.map(({ id }) => id));
@@ -72,9 +86,7 @@ export function createCatalog(files: LibraryAsset[]): Catalog {
       const assetCount = query.assetCount ?? files.length;
       const assets = assetsByCount.get(assetCount) ?? repeatAssets(sortedFiles, assetCount);
       assetsByCount.set(assetCount, assets);
-      return assets
-        .filter((asset) => matchesQuery(asset, query))
-        .slice(query.offset, query.offset + query.limit);
+      return selectPage(assets, query);
     },
     findRelativePath(assetId) {
       const relativePath = assetId.replace(/~\d+$/, '');

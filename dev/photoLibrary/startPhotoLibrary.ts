@@ -5,8 +5,8 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { createCatalog, type Catalog, type CatalogQuery } from './catalog';
-import { ensureSamplePhotos } from './samples/ensureSamplePhotos';
 import { registerModelRoutes } from './modelRoutes';
+import { ensureSamplePhotos } from './samples/ensureSamplePhotos';
 import { scanPhotoDirectory } from './scanPhotoDirectory';
 import { ensureThumbnail } from './thumbnailCache';
 

@@ -9,6 +9,7 @@ export default defineConfig<object, WorkerOptions>({
   outputDir: '../../test-results',
   globalSetup: '../support/globalSetup.ts',
   reporter: 'list',
+  workers: 2,
   timeout: 300_000,
   expect: { timeout: 15_000 },
   use: {

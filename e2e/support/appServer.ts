@@ -20,8 +20,9 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 async function exportBundle(outputDirectory: string): Promise<void> {
+  // Without minification, stack traces and profiles keep their function names.
   const exportProcess = spawnExpoCli(
-    ['export', 'dev/browser', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['export', '--no-minify', '--platform', 'web', '--output-dir', outputDirectory, 'dev/browser'],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   const [exitCode] = await once(exportProcess, 'exit');

@@ -18,6 +18,8 @@ const OUTPUT_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   process.env.SCREENSHOT_DIRECTORY ?? 'screenshots',
 );
+const VIEWPORT = process.env.SCREENSHOT_VIEWPORT;
+const LANGUAGE = process.env.SCREENSHOT_LANGUAGE as Preferences['language'] | undefined;
 
 /** Shorter phones have a home button and no notch. */
 const MIN_NOTCHED_PHONE_HEIGHT = 750;
@@ -55,14 +57,13 @@ async function runInEachTheme(
 }
 
 async function writeScreenshots(page: Page, name: string): Promise<void> {
-  const { SCREENSHOT_VIEWPORT, SCREENSHOT_LANGUAGE } = process.env;
   const original: Presentation = {
     viewport: page.viewportSize()!,
     language: await page.evaluate(() => window.services?.preferences.store.getState().language),
   };
   await applyPresentation(page, {
-    viewport: SCREENSHOT_VIEWPORT ? parseViewport(SCREENSHOT_VIEWPORT) : original.viewport,
-    language: (SCREENSHOT_LANGUAGE as Preferences['language'] | undefined) ?? original.language,
+    viewport: VIEWPORT ? parseViewport(VIEWPORT) : original.viewport,
+    language: LANGUAGE ?? original.language,
   });
   await runInEachTheme(page, (theme) =>
     page.screenshot({

@@ -8,7 +8,11 @@
   background: light-dark(#eceae6, #1a1918);
   color: light-dark(#272625, #f9f8f6);
   color-scheme: light dark;
-  font: 14px/20px var(--system-font);
+  font:
+    14px/20px -apple-system,
+    'Segoe UI',
+    Roboto,
+    system-ui;
 }
 
 .phone-frame {

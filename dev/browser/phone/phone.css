@@ -35,6 +35,10 @@
   font: 600 15px var(--system-font);
 }
 
+.connection-icons {
+  opacity: var(--connection-opacity);
+}
+
 .home-indicator {
   bottom: 8px;
   left: calc(50% - 67px);

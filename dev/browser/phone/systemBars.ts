@@ -25,7 +25,7 @@ function applySettings({ safeAreaInsets, isOffline }: DevSettings): void {
   style.setProperty('--connection-opacity', isOffline ? '0.25' : '1');
 }
 
-/** Simulates the safe-area insets, and draws a status bar and a home indicator inside them. */
+/** Draws a status bar and a home indicator inside the simulated safe-area insets. */
 export function showSystemBars(settingsStore: SettingsStore): void {
   document.body.insertAdjacentHTML('beforeend', SYSTEM_BARS_HTML);
   applySettings(settingsStore.getSettings());
