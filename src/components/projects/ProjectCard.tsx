@@ -32,14 +32,8 @@ export function ProjectCard({ item, onPress, onMenuPress }: ProjectCardProps): R
 
   return (
     <View>
-      <Touchable aria-label={labels.summary} onPress={onPress} onLongPress={onMenuPress}>
+      <Touchable onPress={onPress} onLongPress={onMenuPress}>
         <ProjectCover item={item} />
-        <Badge
-          tone="lightOverlay"
-          icon={STATUS_ICONS[status]}
-          label={labels.status}
-          style={styles.status}
-        />
         <View style={styles.titleRow}>
           <Text variant="label" numberOfLines={2} style={styles.title}>
             {title}
@@ -52,12 +46,20 @@ export function ProjectCard({ item, onPress, onMenuPress }: ProjectCardProps): R
           </Text>
           {` · ${labels.skipped} · ${labels.undecided}`}
         </Text>
-        <SegmentedProgressBar
-          label={labels.progress}
-          segments={[
-            { fraction: keepCount / photoCount, color: 'keep' },
-            { fraction: skipCount / photoCount, color: 'skip' },
-          ]}
+        <View aria-hidden>
+          <SegmentedProgressBar
+            label={labels.progress}
+            segments={[
+              { fraction: keepCount / photoCount, color: 'keep' },
+              { fraction: skipCount / photoCount, color: 'skip' },
+            ]}
+          />
+        </View>
+        <Badge
+          tone="lightOverlay"
+          icon={STATUS_ICONS[status]}
+          label={labels.status}
+          style={styles.status}
         />
       </Touchable>
       <Touchable

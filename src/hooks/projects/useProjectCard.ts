@@ -18,8 +18,6 @@ interface ProjectCardModel {
     undecided: string;
     percent: string;
     progress: string;
-    /** The whole card, for screen readers. */
-    summary: string;
   };
 }
 
@@ -40,10 +38,9 @@ export function useProjectCard(item: ProjectListItem): ProjectCardModel {
   const decidedPercent = Math.floor((100 * decidedCount) / Math.max(item.photoCount, 1));
   const percent = formatPercent(decidedPercent / 100);
   const progress = t('projects.counts.progress', { percent });
-  const summary = [item.title, statusLabel, kept, skipped, undecided, progress].join(', ');
 
   return {
     status,
-    labels: { status: statusLabel, kept, skipped, undecided, percent, progress, summary },
+    labels: { status: statusLabel, kept, skipped, undecided, percent, progress },
   };
 }
