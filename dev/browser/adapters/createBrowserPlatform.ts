@@ -40,6 +40,8 @@ export function createBrowserPlatform(
     createUuid,
     getLanguageTags: () => [...navigator.languages],
     openSqlConnection: () => openBrowserSqlConnection(settingsStore),
+    // expo-image has no cache of its own in a browser.
+    clearImageMemoryCache: async () => {},
     billing: createFakeBilling({
       tokenStore,
       createUuid,
