@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, CodeField, Screen, TextLink, TopBar } from '@/components/ui';
 import { useSignInCode } from '@/hooks/account/useSignInCode';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useTranslation } from '@/i18n';
 
 import { StepHeading } from './StepHeading';
@@ -17,6 +18,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const form = useSignInCode(email);
   const isCountingDown = form.resendDelaySeconds > 0;
+  useHardwareBack(true, onChangeEmail);
 
   return (
     <Screen

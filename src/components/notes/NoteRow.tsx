@@ -31,7 +31,7 @@ export function NoteRow({
           <Text variant="small" weight="semibold" numberOfLines={1} style={styles.author}>
             {authorName}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.time}>
             {formatRelativeTime(createdAt)}
           </Text>
         </View>
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   author: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   deleteButton: {
     alignItems: 'center',
     justifyContent: 'center',

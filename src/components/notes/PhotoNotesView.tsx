@@ -78,7 +78,7 @@ export function PhotoNotesView({
         contentContainerStyle={styles.content}
       >
         <SyncNotice share={share} offlineMessage={t('notes.offline')} />
-        <PhotoFrame photoId={photoId} height={windowHeight * PHOTO_HEIGHT_FRACTION} />
+        <PhotoFrame photoId={photoId} maxHeight={windowHeight * PHOTO_HEIGHT_FRACTION} />
         {notes.length === 0 && (
           <Text color="textSecondary" align="center">
             {t('notes.empty.photoMessage')}

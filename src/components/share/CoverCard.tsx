@@ -26,7 +26,13 @@ export function CoverCard({ badge, children }: CoverCardProps): ReactNode {
     <Card>
       <View style={styles.cover}>
         {cover && (
-          <AssetImage assetId={cover.assetId} size="thumbnail" contentPosition={COVER_POSITION} />
+          <AssetImage
+            assetId={cover.assetId}
+            size="full"
+            contentFit="cover"
+            fallback={<View />}
+            contentPosition={COVER_POSITION}
+          />
         )}
         {badge}
       </View>

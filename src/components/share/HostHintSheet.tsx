@@ -48,13 +48,13 @@ export function HostHintSheet({ photoId, onClose }: HostHintSheetProps): ReactNo
     <>
       <Sheet
         isOpen={photoId !== null}
-        title={t('share.hints.title')}
+        title={t('share.hints.editorTitle')}
         isDismissible={!hasChanges}
         onClose={hasChanges ? () => setIsConfirmingDiscard(true) : closeSheet}
       >
         {photoId !== null && (
           <>
-            <PhotoFrame photoId={photoId} height={windowHeight * PHOTO_HEIGHT_FRACTION} />
+            <PhotoFrame photoId={photoId} maxHeight={windowHeight * PHOTO_HEIGHT_FRACTION} />
             <TextField
               label={t('share.hints.inputLabel')}
               placeholder={t('share.hints.placeholder')}

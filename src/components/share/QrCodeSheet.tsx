@@ -30,8 +30,8 @@ export function QrCodeSheet({ isOpen, share, onClose }: QrCodeSheetProps): React
           backgroundColor={colors.transparent}
         />
       </View>
-      <Text variant="small" color="textSecondary" align="center" selectable>
-        {share.link}
+      <Text variant="small" color="textSecondary" align="center">
+        {t('share.active.qrAlternative')}
       </Text>
       <CodeCells
         code={share.code}

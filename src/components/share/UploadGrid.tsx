@@ -7,8 +7,7 @@ import { SPACING } from '@/theme';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
 
-const COLUMN_COUNT = 4;
-const PAGE_SIZE = 12;
+const PAGE_SIZE = 9;
 
 /** Shows the page of photos that the upload has reached. Photos upload in manifest order. */
 export function UploadGrid({ overview }: { overview: ShareOverview }): ReactNode {
@@ -43,7 +42,7 @@ export function UploadGrid({ overview }: { overview: ShareOverview }): ReactNode
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
+  cell: { width: '33.3%', padding: SPACING.xs },
   pending: { opacity: 0.3 },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

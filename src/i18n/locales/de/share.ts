@@ -25,6 +25,7 @@ export const shareMessages: Translations['share'] = {
   },
   hints: {
     title: 'Deine Hinweise',
+    editorTitle: 'Dein Hinweis',
     none: 'Keine',
     instructions:
       'Tippe auf ein Foto, um eine Frage oder Erklärung zu ergänzen. Alle sehen sie beim Abstimmen.',
@@ -70,6 +71,7 @@ export const shareMessages: Translations['share'] = {
     linkCopied: 'Link kopiert',
     showQr: 'QR-Code',
     qrTitle: 'Scannen und mitmachen',
+    qrAlternative: 'Oder gib diesen Code in Shortroll ein',
     qrLabel: 'QR-Code des Links',
     invite: 'Leute einladen',
     invitation:

@@ -23,6 +23,7 @@ export const shareMessages = {
   },
   hints: {
     title: 'Hints for reviewers',
+    editorTitle: 'Your hint',
     none: 'None',
     instructions: 'Tap a photo to add a question or some context. Reviewers see it as they vote.',
     addLabel: 'Add a hint to %{photo}',
@@ -65,6 +66,7 @@ export const shareMessages = {
     linkCopied: 'Link copied',
     showQr: 'Show QR',
     qrTitle: 'Scan to join',
+    qrAlternative: 'Or enter this code in Shortroll',
     qrLabel: 'QR code of the review link',
     invite: 'Invite people',
     invitation:

@@ -29,6 +29,7 @@ export const shareMessages: Translations['share'] = {
   },
   hints: {
     title: 'Pistas para quienes votan',
+    editorTitle: 'Tu pista',
     none: 'Ninguna',
     instructions: 'Toca una foto para añadir una pregunta o algo de contexto. Se verá al votar.',
     addLabel: 'Añadir una pista a %{photo}',
@@ -72,6 +73,7 @@ export const shareMessages: Translations['share'] = {
     linkCopied: 'Enlace copiado',
     showQr: 'Ver QR',
     qrTitle: 'Escanea para unirte',
+    qrAlternative: 'O escribe este código en Shortroll',
     qrLabel: 'Código QR del enlace',
     invite: 'Invitar a personas',
     invitation:

@@ -25,6 +25,7 @@ export const shareMessages: Translations['share'] = {
   },
   hints: {
     title: '리뷰어를 위한 힌트',
+    editorTitle: '내 힌트',
     none: '없음',
     instructions: '사진을 눌러 질문이나 설명을 추가하세요. 리뷰어가 투표할 때 볼 수 있어요.',
     addLabel: '%{photo}에 힌트 추가',
@@ -60,6 +61,7 @@ export const shareMessages: Translations['share'] = {
     linkCopied: '링크를 복사했어요',
     showQr: 'QR 보기',
     qrTitle: '스캔해서 참여하기',
+    qrAlternative: '또는 Shortroll에서 이 코드를 입력하세요',
     qrLabel: '리뷰 링크 QR 코드',
     invite: '사람들 초대하기',
     invitation:
