@@ -1,1 +1,20 @@
-export const hintsMessages = {};
+export const hintsMessages = {
+  suggestion: { keep: 'AI: keep', skip: 'AI: skip', none: 'AI hint' },
+  reasons: {
+    blurry: 'Looks blurry',
+    soft_face: 'A face is out of focus',
+    underexposed: 'Too dark',
+    overexposed: 'Too bright',
+    closed_eyes: 'Eyes may be closed',
+    everyone_smiling: 'All smiles',
+    only_good_shot: 'The only clear shot',
+    sharpest_in_group: 'Sharpest of its group',
+    sharpest_faces_in_group: 'Sharpest faces',
+    open_eyes_in_group: 'Most eyes open',
+    most_smiles_in_group: 'Most smiles',
+    best_exposed_in_group: 'Best lit of its group',
+    softer_than_best: 'Another shot is sharper',
+    fewer_smiles_than_best: 'Another has more smiles',
+    similar_to_best: 'Much like another shot',
+  },
+};
