@@ -17,7 +17,7 @@ const TONE_COLORS = {
   darkOverlay: { background: 'darkOverlay', foreground: 'onDarkOverlay' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-export type BadgeTone = keyof typeof TONE_COLORS;
+type BadgeTone = keyof typeof TONE_COLORS;
 
 interface BadgeProps extends ViewProps {
   label: string;

@@ -1,5 +1,5 @@
 export { Avatar, AvatarStack } from './Avatar';
-export { Badge, type BadgeTone } from './Badge';
+export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { CardFanArt, type ArtTone } from './CardFanArt';
