@@ -44,7 +44,7 @@ export async function createServices(
     sharing,
     pro,
     projects: createProjectService(core, sharing),
-    joinedReviews: await createJoinedReviewService(core),
+    joinedReviews: createJoinedReviewService(core),
     deviceAnalysis: await createDeviceAnalysisService(core),
     cloudAnalysis: await createCloudAnalysisService(core, session, pro),
     exporter: await createExportService(core),
