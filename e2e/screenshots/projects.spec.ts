@@ -1,6 +1,12 @@
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
-import { deleteProject, dragProjectCard, getProjectCard } from '../support/projects';
+import {
+  deleteProject,
+  dragProjectCard,
+  getProjectCard,
+  pressProjectMenuItem,
+} from '../support/projects';
+import { openSharingHost, pressVoteButtons, seedJoinedReview } from '../support/reviewer';
 import { seedProject } from '../support/seedProject';
 import { joinAsReviewer, seedSession, seedShare } from '../support/sharing';
 
@@ -83,4 +89,32 @@ test('accessibility: shared projects', async ({ openDevice, server }) => {
   await deleteProject(page, 'Lakeside wedding');
   await expect(page.getByText('Cloud deletion pending')).toBeVisible();
   await captureState(page, 'projects', 'deletion-pending');
+});
+
+test('accessibility: joined reviews in Projects', async ({ openDevice, server }) => {
+  const { host, projectId, code } = await openSharingHost(openDevice, server, BIRTHDAY_SEED);
+  const device = await openDevice();
+  const { page } = device;
+  const card = getProjectCard(page, 'Mia turns five');
+  await seedProject(device, { keepCount: 3, skipCount: 5 });
+  await seedJoinedReview(device, code);
+  await expect(card.getByTestId('preview-image')).toBeVisible();
+  await captureState(page, 'projects', 'joined');
+
+  await device.setOffline(true);
+  await card.click();
+  await pressVoteButtons(page, ['Keep', 'Skip']);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('2 votes and notes not sent yet')).toBeVisible();
+  await captureState(page, 'projects', 'unsent-votes');
+
+  await pressProjectMenuItem(page, 'Mia turns five', 'Remove from this phone');
+  await expect(page.getByText('2 unsent votes and notes will be lost.')).toBeVisible();
+  await captureState(page, 'projects', 'remove-confirmation');
+
+  await host.page.evaluate((id) => window.services.sharing.revokeShare(id), projectId);
+  await device.setOffline(false);
+  await device.restartApp();
+  await expect(card).toContainText('Review closed');
+  await captureState(page, 'projects', 'closed');
 });

@@ -15,6 +15,9 @@ const STATUS_ICONS: Record<ProjectStatus, IconName> = {
   interrupted: 'alert-circle',
   shared: 'people',
   joined: 'enter',
+  finished: 'checkmark-circle',
+  roundWaiting: 'repeat',
+  shortlistPublished: 'star',
   closed: 'archive',
 };
 

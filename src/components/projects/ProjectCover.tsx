@@ -2,31 +2,49 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AssetImage } from '@/components/photo/AssetImage';
+import { PreviewImage } from '@/components/reviewer/PreviewImage';
 import { CardFanArt } from '@/components/ui';
 import type { ProjectListItem } from '@/services/projects/projectList';
-import { createThemedStyles, RADII } from '@/theme';
+import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 export const COVER_ASPECT_RATIO = 7 / 4;
 
 /** Crops toward the top, so that heads stay in frame. */
-const COVER_POSITION = { top: '22%', left: '50%' } as const;
+const COVER_CROP = { contentFit: 'cover', contentPosition: { top: '22%', left: '50%' } } as const;
+const FALLBACK_ART_WIDTH = 190;
+
+function CoverImage({ item }: { item: ProjectListItem }): ReactNode {
+  const fallback = (
+    <View testID="cover-fallback">
+      <CardFanArt icon="images" width={FALLBACK_ART_WIDTH} />
+    </View>
+  );
+  if (item.kind === 'project') {
+    return (
+      <AssetImage assetId={item.coverAssetId} size="full" fallback={fallback} {...COVER_CROP} />
+    );
+  }
+  if (item.isClosed) {
+    return <CardFanArt icon="lock-closed" tone="neutral" width={FALLBACK_ART_WIDTH} />;
+  }
+  if (item.coverPhotoId === null) {
+    return fallback;
+  }
+  return (
+    <PreviewImage
+      shareId={item.id}
+      photoId={item.coverPhotoId}
+      fallback={fallback}
+      {...COVER_CROP}
+    />
+  );
+}
 
 export function ProjectCover({ item }: { item: ProjectListItem }): ReactNode {
   const styles = useStyles();
-  const fallback = (
-    <View testID="cover-fallback">
-      <CardFanArt icon="images" width={190} />
-    </View>
-  );
   return (
     <View style={styles.cover}>
-      <AssetImage
-        assetId={item.coverAssetId}
-        size="full"
-        contentFit="cover"
-        contentPosition={COVER_POSITION}
-        fallback={fallback}
-      />
+      <CoverImage item={item} />
     </View>
   );
 }
@@ -35,6 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cover: {
     justifyContent: 'center',
     aspectRatio: COVER_ASPECT_RATIO,
+    paddingTop: SPACING.xxl,
     overflow: 'hidden',
     borderRadius: RADII.cover,
     backgroundColor: colors.fill,

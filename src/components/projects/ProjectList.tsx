@@ -4,12 +4,12 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { useProjectRefresh } from '@/hooks/projects/useProjectRefresh';
 import { useTabBarPadding } from '@/hooks/useTabBarLayout';
-import type { ProjectListItem } from '@/services/projects/projectList';
+import { countSendableChanges, type ProjectListItem } from '@/services/projects/projectList';
 import { useTheme } from '@/theme';
 
-import { PendingDeletionNotice } from './PendingDeletionNotice';
 import type { ProjectOverlay } from './ProjectOverlays';
 import { SwipeableProjectCard } from './SwipeableProjectCard';
+import { PendingDeletionNotice, UnsentChangesNotice } from './SyncNotices';
 
 interface ProjectListProps {
   items: ProjectListItem[];
@@ -26,7 +26,12 @@ export function ProjectList({ items, onOpenOverlay }: ProjectListProps): ReactNo
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <SwipeableProjectCard item={item} onOpenOverlay={onOpenOverlay} />}
-      ListHeaderComponent={<PendingDeletionNotice />}
+      ListHeaderComponent={
+        <>
+          <PendingDeletionNotice />
+          <UnsentChangesNotice count={countSendableChanges(items)} />
+        </>
+      }
       itemLayoutAnimation={LinearTransition}
       initialNumToRender={4}
       windowSize={5}

@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n';
 import type { ProjectListItem } from '@/services/projects/projectList';
 
 import { DeleteProjectDialog } from './DeleteProjectDialog';
+import { RemoveReviewDialog } from './RemoveReviewDialog';
 import { RenameProjectSheet } from './RenameProjectSheet';
 
 export interface ProjectOverlay {
@@ -69,6 +70,9 @@ export function ProjectOverlays({ overlay, onChange }: ProjectOverlaysProps): Re
       <RenameProjectSheet project={itemToRename} onClose={closeOverlay} />
       {itemToDelete?.kind === 'project' && (
         <DeleteProjectDialog project={itemToDelete} onClose={closeOverlay} />
+      )}
+      {itemToDelete?.kind === 'joinedReview' && (
+        <RemoveReviewDialog review={itemToDelete} onClose={closeOverlay} />
       )}
     </>
   );

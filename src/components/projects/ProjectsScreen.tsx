@@ -14,10 +14,10 @@ import { useTabBarPadding } from '@/hooks/useTabBarLayout';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 
-import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { ProjectList } from './ProjectList';
 import { ProjectListSkeleton } from './ProjectListSkeleton';
 import { ProjectOverlays, type ProjectOverlay } from './ProjectOverlays';
+import { PendingDeletionNotice } from './SyncNotices';
 
 function JoinReviewButton(buttonProps: Pick<ButtonProps, 'size' | 'icon'>): ReactNode {
   const { t } = useTranslation();

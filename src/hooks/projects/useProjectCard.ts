@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useTranslation } from '@/i18n';
+import { useTranslation, type TranslationKey } from '@/i18n';
 import {
   getProjectStatus,
   type ProjectListItem,
@@ -8,6 +8,18 @@ import {
 } from '@/services/projects/projectList';
 
 import { useServices } from '../useServices';
+
+const STATUS_LABEL_KEYS: Record<ProjectStatus, TranslationKey> = {
+  local: 'projects.status.local',
+  uploading: 'projects.status.uploading',
+  interrupted: 'projects.status.interrupted',
+  shared: 'projects.status.shared',
+  joined: 'projects.status.joined',
+  closed: 'projects.status.closed',
+  finished: 'reviewer.status.finished',
+  roundWaiting: 'reviewer.status.roundWaiting',
+  shortlistPublished: 'reviewer.status.shortlistPublished',
+};
 
 interface ProjectCardModel {
   status: ProjectStatus;
@@ -28,7 +40,7 @@ export function useProjectCard(item: ProjectListItem): ProjectCardModel {
   const statusLabel =
     item.kind === 'project' && status === 'shared' && item.reviewerCount > 0
       ? t('projects.status.reviewing', { count: item.reviewerCount })
-      : t(`projects.status.${status}`);
+      : t(STATUS_LABEL_KEYS[status]);
 
   const decidedCount = item.keepCount + item.skipCount;
   const kept = t('projects.counts.kept', { count: item.keepCount });

@@ -11,16 +11,19 @@ import { useToast } from '../useToast';
 /** Fetches every review's state when the screen gains focus. Returns the pull-to-refresh action. */
 export function useProjectRefresh(): AsyncAction {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { sharing, joinedReviews } = useServices();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const refreshReviews = useCallback(() => Promise.all([sharing.refreshAllShares()]), [sharing]);
+  const refreshReviews = useCallback(
+    () => Promise.all([sharing.refreshAllShares(), joinedReviews.refreshAllReviews()]),
+    [sharing, joinedReviews],
+  );
 
   useFocusEffect(useCallback(() => void refreshReviews(), [refreshReviews]));
 
   return useAsyncAction(async () => {
     if (isOnline) {
-      await Promise.all([sharing.flushOutbox(), refreshReviews()]);
+      await Promise.all([sharing.flushOutbox(), joinedReviews.flushOutbox(), refreshReviews()]);
     } else {
       showToast({ message: t('projects.offlineRefresh') });
     }

@@ -20,20 +20,34 @@ export function PendingDeletionNotice(): ReactNode {
     onPress: () => router.navigate('/sign-in'),
   };
 
-  if (!isDelayed) {
-    return null;
-  }
   return (
-    <Notice
-      tone="warning"
-      icon="time-outline"
-      title={t('projects.deletion.pendingTitle', { count })}
-      message={t(
-        isSignedIn ? 'projects.deletion.pendingMessage' : 'projects.deletion.signInMessage',
-      )}
-      action={isSignedIn ? undefined : signInAction}
-      style={styles.notice}
-    />
+    isDelayed && (
+      <Notice
+        tone="warning"
+        icon="time-outline"
+        title={t('projects.deletion.pendingTitle', { count })}
+        message={t(
+          isSignedIn ? 'projects.deletion.pendingMessage' : 'projects.deletion.signInMessage',
+        )}
+        action={isSignedIn ? undefined : signInAction}
+        style={styles.notice}
+      />
+    )
+  );
+}
+
+export function UnsentChangesNotice({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  const isDelayed = useIsSyncDelayed(count > 0);
+  return (
+    isDelayed && (
+      <Notice
+        icon="cloud-offline-outline"
+        title={t('projects.unsent.title', { count })}
+        message={t('projects.unsent.message')}
+        style={styles.notice}
+      />
+    )
   );
 }
 
