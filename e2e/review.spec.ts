@@ -12,6 +12,7 @@ import {
   tapPhoto,
 } from './support/pager';
 import { seedProject, type ProjectSeed } from './support/seedProject';
+import { waitForStableScreen } from './support/waitForStableScreen';
 
 async function openReview(openDevice: OpenDevice, seed: ProjectSeed = {}) {
   const device = await openDevice();
@@ -127,6 +128,7 @@ test('review: a double-tapped photo pans and does not decide', async ({ openDevi
 test('review: a pinch zooms to at most 4x', async ({ openDevice }) => {
   const { page } = await openReview(openDevice);
   const { x, y } = await hoverPhoto(page);
+  await waitForStableScreen(page);
   const session = await page.context().newCDPSession(page);
 
   for (let spread = 10; spread <= 190; spread += 10) {

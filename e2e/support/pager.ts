@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { waitForStableScreen } from './waitForStableScreen';
+
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -40,6 +42,8 @@ export async function swipePhoto(page: Page, direction: 'left' | 'right'): Promi
 
 export async function tapPhoto(page: Page, tapCount: 1 | 2): Promise<void> {
   const { x, y } = await hoverPhoto(page);
+  // The pager ignores taps until it has handled the image's load event.
+  await waitForStableScreen(page);
   await page.mouse.click(x, y, { clickCount: tapCount });
 }
 

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -16,6 +16,8 @@ import { useZoomGestures } from './useZoomGestures';
 
 /** The mounted cards relative to the current one, from the bottom of the stack to its top. */
 const CARD_OFFSETS = [2, 1, 0, -1];
+/** The bottom card only preloads its image, so it mounts in a deferred render. */
+const URGENT_CARD_OFFSETS = CARD_OFFSETS.slice(1);
 
 export interface CardStackHandle {
   decideCurrentCard: (decision: SwipeDecision) => void;
@@ -41,6 +43,7 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
   const { photoIds, currentIndex, currentDecision, onDecide, onToggleFullScreen } = props;
   const [viewport, handleLayout] = useLayoutSize();
   const currentPhotoId = photoIds[currentIndex];
+  const isUrgentRender = useDeferredValue(currentIndex, -1) !== currentIndex;
 
   const motionControl = useStackMotion(currentIndex);
   const { commitDecision, decideCurrentCard } = useCardDecisions(motionControl, {
@@ -120,7 +123,7 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-            {CARD_OFFSETS.map(renderCard)}
+            {(isUrgentRender ? URGENT_CARD_OFFSETS : CARD_OFFSETS).map(renderCard)}
           </Animated.View>
         </View>
       </GestureDetector>

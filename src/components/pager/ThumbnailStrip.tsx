@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -20,7 +20,7 @@ interface ThumbnailStripProps {
  * Keeps the current photo centered. Cells have one width, so the mounted range follows from the
  * scroll offset, and neither opening nor jumping measures the list.
  */
-export function ThumbnailStrip({
+const ScrollingStrip = memo(function ScrollingStrip({
   photoIds,
   currentIndex,
   renderThumbnail,
@@ -82,6 +82,17 @@ export function ThumbnailStrip({
       </View>
     </ScrollView>
   );
+});
+
+/** Mounts and moves in a deferred render, so that the strip never delays the current photo. */
+export function ThumbnailStrip(props: ThumbnailStripProps): ReactNode {
+  const deferredPhotoIds = useDeferredValue<readonly string[] | null>(props.photoIds, null);
+  const deferredIndex = useDeferredValue(props.currentIndex);
+  if (deferredPhotoIds === null) {
+    return <View style={styles.strip} />;
+  }
+  const currentIndex = deferredPhotoIds === props.photoIds ? deferredIndex : props.currentIndex;
+  return <ScrollingStrip {...props} currentIndex={currentIndex} />;
 }
 
 const styles = StyleSheet.create({

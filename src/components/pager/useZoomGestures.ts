@@ -106,7 +106,7 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
       });
 
     return { pinch, pan, doubleTap, singleTap };
-  }, [zoom, cardSize, viewport, onSingleTap]);
+  }, [zoom, cardSize, viewport, limitZoom, onSingleTap]);
 
   return { zoom, isZoomActive, isZoomed, cardSize, gestures };
 }
