@@ -29,6 +29,8 @@ export interface Platform {
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getLanguageTags(): string[];
   openSqlConnection(): Promise<SqlConnection>;
+  /** Drops the decoded images that are not on screen. */
+  clearImageMemoryCache(): Promise<void>;
   billing: Billing;
   clipboard: Clipboard;
   fileStore: FileStore;

@@ -34,6 +34,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}) {
     createUuid: () => randomUUID(),
     getLanguageTags: () => ['en-US'],
     openSqlConnection: () => (connection ??= openSqlJsConnection()),
+    clearImageMemoryCache: async () => {},
     billing: createFakeBilling({
       tokenStore,
       createUuid: randomUUID,

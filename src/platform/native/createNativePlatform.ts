@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -32,6 +33,9 @@ export function createNativePlatform(apiUrl = getConfiguredApiUrl()): Platform {
     createUuid: randomUUID,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     openSqlConnection: () => openDatabaseAsync(DATABASE_NAME),
+    async clearImageMemoryCache() {
+      await Image.clearMemoryCache();
+    },
     billing: createBilling(),
     clipboard: createClipboard(),
     fileStore: createFileStore(),

@@ -1,0 +1,1 @@
+export { JoinedReviewLayout as default } from '@/components/reviewer/JoinedReviewLayout';

@@ -1,0 +1,1 @@
+export { ReviewerGridScreen as default } from '@/components/reviewer/ReviewerGridScreen';

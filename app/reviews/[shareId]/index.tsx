@@ -1,0 +1,1 @@
+export { ReviewerScreen as default } from '@/components/reviewer/ReviewerScreen';

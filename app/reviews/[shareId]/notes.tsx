@@ -1,0 +1,1 @@
+export { ReviewerNotesScreen as default } from '@/components/reviewer/ReviewerNotesScreen';

@@ -1,0 +1,1 @@
+export { ShortlistPhotoScreen as default } from '@/components/reviewer/ShortlistPhotoScreen';

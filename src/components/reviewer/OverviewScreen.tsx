@@ -1,0 +1,128 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Screen, Text, TopBar, type IconName } from '@/components/ui';
+import type { LabeledAction } from '@/components/ui/TextLink';
+import { useIsSyncDelayed } from '@/hooks/projects/useIsSyncDelayed';
+import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
+import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/i18n';
+import { getJoinedReviewStatus } from '@/services/joinedReviews/reviewStatus';
+import {
+  FIRST_ROUND_NUMBER,
+  isKeptByReviewer,
+  listRoundPhotoIds,
+  listShortlistPhotos,
+} from '@/store/reviewerStore';
+import { SPACING } from '@/theme';
+
+import { PhotoFan } from './PhotoFan';
+
+interface OverviewProps {
+  icon: IconName;
+  photoIds: readonly string[];
+  title: string;
+  message: string;
+  action: LabeledAction;
+}
+
+function Overview({ icon, photoIds, title, message, action }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { showRound } = useReviewerSession();
+  const reviewTitle = useReviewerState((state) => state.review.title);
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      header={<TopBar title={reviewTitle} />}
+      footer={
+        <>
+          <Button {...action} />
+          <Button
+            label={t('reviewer.actions.showAllPhotos')}
+            variant="text"
+            onPress={() => showRound(FIRST_ROUND_NUMBER)}
+          />
+        </>
+      }
+    >
+      <PhotoFan icon={icon} photoIds={photoIds} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Screen>
+  );
+}
+
+function FinishedOverview(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { displayName, outboxRowCount } = useReviewerState((state) => state.review);
+  const keptPhotoIds = useReviewerState((state) =>
+    state.photoIds.filter((photoId) => isKeptByReviewer(state, photoId)),
+  );
+  const isDelayed = useIsSyncDelayed(outboxRowCount > 0);
+  return (
+    <Overview
+      icon="checkmark"
+      photoIds={keptPhotoIds}
+      title={t('reviewer.finished.title', { name: displayName })}
+      message={t(isDelayed ? 'reviewer.finished.unsentMessage' : 'reviewer.finished.message')}
+      action={{ label: t('common.done'), onPress: () => router.dismissTo('/') }}
+    />
+  );
+}
+
+function RoundOverview(): ReactNode {
+  const { t } = useTranslation();
+  const { showRound } = useReviewerSession();
+  const roundNumber = useReviewerState((state) => state.review.roundNumber);
+  const photoIds = useReviewerState((state) => listRoundPhotoIds(state, roundNumber));
+  return (
+    <Overview
+      icon="repeat"
+      photoIds={photoIds}
+      title={t('reviewer.round.title', { roundNumber })}
+      message={t('reviewer.round.message', { count: photoIds.length })}
+      action={{
+        label: t('reviewer.actions.startRound', { roundNumber }),
+        onPress: () => showRound(roundNumber),
+      }}
+    />
+  );
+}
+
+function ShortlistOverview(): ReactNode {
+  const { t } = useTranslation();
+  const openRoute = useOpenReviewRoute();
+  const photos = useReviewerState(listShortlistPhotos);
+  return (
+    <Overview
+      icon="heart"
+      photoIds={photos.map((photo) => photo.photoId)}
+      title={t('reviewer.shortlist.readyTitle')}
+      message={t('reviewer.shortlist.readyMessage', { count: photos.length })}
+      action={{ label: t('reviewer.actions.showShortlist'), onPress: () => openRoute('shortlist') }}
+    />
+  );
+}
+
+/** Replaces the pager between rounds. */
+export function OverviewScreen(): ReactNode {
+  const status = useReviewerState((state) => getJoinedReviewStatus(state.review));
+  if (status === 'shortlistPublished') {
+    return <ShortlistOverview />;
+  }
+  return status === 'roundWaiting' ? <RoundOverview /> : <FinishedOverview />;
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xxl },
+});

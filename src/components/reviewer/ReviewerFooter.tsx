@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Dialog, Icon, Text, Touchable } from '@/components/ui';
+import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
+import { usePhotoNotes, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import { useFinishAction } from '@/hooks/reviewer/useVoteActions';
+import { useVoteProgress } from '@/hooks/reviewer/useVoteProgress';
+import { useTranslation } from '@/i18n';
+import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
+
+function NoteButton({ photoId }: { photoId: string }): ReactNode {
+  const styles = useStyles();
+  const { t, formatNumber } = useTranslation();
+  const openRoute = useOpenReviewRoute();
+  const count = usePhotoNotes(photoId).length;
+  const label = t('notes.inputLabel');
+
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${label}, ${t('notes.noteCount', { count })}` : label}
+      onPress={() => openRoute('notes', { photoId })}
+      style={styles.noteButton}
+    >
+      <Icon name="create-outline" size={18} color="textSecondary" />
+      <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.noteLabel}>
+        {label}
+      </Text>
+      {count > 0 && (
+        <View style={styles.noteCount}>
+          <Icon name="chatbubble" size={14} color="accentText" />
+          <Text variant="small" weight="semibold">
+            {formatNumber(count)}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function FinishButton(): ReactNode {
+  const { t } = useTranslation();
+  const { unvotedCount } = useVoteProgress();
+  const { runAction: finishRound } = useFinishAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmFinish(): void {
+    setIsConfirming(false);
+    void finishRound();
+  }
+
+  return (
+    <View>
+      <Button
+        label={t('reviewer.actions.finish')}
+        variant="secondary"
+        size="small"
+        onPress={unvotedCount > 0 ? () => setIsConfirming(true) : finishRound}
+      />
+      <Dialog
+        isOpen={isConfirming}
+        icon="flag-outline"
+        title={t('reviewer.finishDialog.title')}
+        message={t('reviewer.finishDialog.message', { count: unvotedCount })}
+        confirmLabel={t('reviewer.actions.finishAndTell')}
+        cancelLabel={t('reviewer.finishDialog.cancel')}
+        onConfirm={confirmFinish}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+/** Keeps its height after the last photo, so that Keep and Skip do not move. */
+export function ReviewerFooter(): ReactNode {
+  const styles = useStyles();
+  const photoId = useReviewerState((state) => state.currentPhotoId);
+  return (
+    <View style={styles.footer}>
+      {photoId !== null && (
+        <>
+          <NoteButton photoId={photoId} />
+          <FinishButton />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.xs,
+  },
+  noteButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.full,
+  },
+  noteLabel: { flex: 1 },
+  noteCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));
