@@ -201,7 +201,7 @@ test('sharing delivers the host’s reply to reviewers', async ({ openDevice, se
   await reviewer.addNote(project.photos[0]!.id, 'Is there a wider shot?');
   await device.pushRoute(`/projects/${project.projectId}/notes`);
 
-  await pressButton('Reply on Photo 1');
+  await page.getByRole('button', { name: /^Photo 1.*Reply$/ }).click();
   await page.getByRole('textbox', { name: 'Add a note' }).fill('The next one');
   await pressButton('Send note');
 

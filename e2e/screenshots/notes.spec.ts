@@ -36,7 +36,7 @@ test('accessibility: notes', async ({ openDevice, server }) => {
   await expect(page.getByText('4 notes')).toBeVisible();
   await captureState(page, 'notes', 'many');
 
-  await page.getByRole('button', { name: 'Reply on Photo 2' }).click();
+  await page.getByRole('button', { name: /^Photo 2.*Reply$/ }).click();
   await page.getByRole('textbox', { name: 'Add a note' }).fill('Of course! I’ll order it today.');
   await captureState(page, 'notes', 'reply');
 

@@ -31,7 +31,6 @@ export function NoteThreadCard({ thread, canReply, onDeleteNote }: NoteThreadCar
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={canReply ? t('notes.replyTo', { photo: photoLabel }) : photoLabel}
         feedback="opacity"
         onPress={() => router.push(`/projects/${projectId}/notes?photoId=${photoId}`)}
         style={styles.header}

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 
-const PRESET_DAYS = [MIN_EXPIRY_DAYS, 7, 14, MAX_EXPIRY_DAYS];
+const PRESET_DAYS = [7, 14, MAX_EXPIRY_DAYS];
 
 interface ExpiryFormProps {
   initialDays: number;

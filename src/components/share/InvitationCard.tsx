@@ -5,7 +5,7 @@ import { Badge, Button, CodeCells, Icon, Text, Touchable } from '@/components/ui
 import type { Share } from '@/database/shareRepository';
 import { useInvitation } from '@/hooks/share/useInvitation';
 import { useTranslation } from '@/i18n';
-import { SPACING } from '@/theme';
+import { SIZES, SPACING } from '@/theme';
 
 import { CoverCard } from './CoverCard';
 import { QrCodeSheet } from './QrCodeSheet';
@@ -22,15 +22,16 @@ export function InvitationCard({ share }: { share: Share }): ReactNode {
     >
       <Touchable
         aria-label={t('share.active.copyCode', { code: share.code })}
+        feedback="opacity"
         onPress={copyCode}
-        style={styles.code}
+        style={styles.codeLabel}
       >
-        <View style={styles.codeLabel}>
-          <Text variant="small" color="textSecondary">
-            {t('share.active.codeLabel')}
-          </Text>
-          <Icon name="copy-outline" size={14} color="textSecondary" />
-        </View>
+        <Text variant="small" color="textSecondary">
+          {t('share.active.codeLabel')}
+        </Text>
+        <Icon name="copy-outline" size={14} color="textSecondary" />
+      </Touchable>
+      <Touchable onPress={copyCode}>
         <CodeCells code={share.code} />
       </Touchable>
       <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
@@ -60,8 +61,14 @@ export function InvitationCard({ share }: { share: Share }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { gap: SPACING.md },
-  codeLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  codeLabel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: SIZES.touchTarget,
+    marginVertical: -SPACING.md,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });

@@ -5,7 +5,6 @@ export const notesMessages: Translations['notes'] = {
   noteCount: { one: '%{count} Notiz', other: '%{count} Notizen' },
   you: 'Du',
   reply: 'Antworten',
-  replyTo: 'Zu %{photo} antworten',
   photoNumber: 'Foto %{number}',
   inputLabel: 'Notiz hinzufügen',
   send: 'Notiz senden',

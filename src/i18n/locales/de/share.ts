@@ -65,11 +65,11 @@ export const shareMessages: Translations['share'] = {
   active: {
     status: 'Offen · endet %{time}',
     codeLabel: 'Abstimmungscode',
-    copyCode: 'Code %{code} kopieren',
+    copyCode: 'Abstimmungscode %{code} kopieren',
     codeCopied: 'Code kopiert',
     copyLink: 'Link kopieren',
     linkCopied: 'Link kopiert',
-    showQr: 'QR-Code',
+    showQr: 'QR',
     qrTitle: 'Scannen und mitmachen',
     qrAlternative: 'Oder gib diesen Code in Shortroll ein',
     qrLabel: 'QR-Code des Links',

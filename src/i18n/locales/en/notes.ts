@@ -3,7 +3,6 @@ export const notesMessages = {
   noteCount: { one: '%{count} note', other: '%{count} notes' },
   you: 'You',
   reply: 'Reply',
-  replyTo: 'Reply on %{photo}',
   photoNumber: 'Photo %{number}',
   inputLabel: 'Add a note',
   send: 'Send note',

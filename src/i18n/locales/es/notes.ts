@@ -5,7 +5,6 @@ export const notesMessages: Translations['notes'] = {
   noteCount: { one: '%{count} nota', other: '%{count} notas' },
   you: 'Tú',
   reply: 'Responder',
-  replyTo: 'Responder en %{photo}',
   photoNumber: 'Foto %{number}',
   inputLabel: 'Añade una nota',
   send: 'Enviar nota',

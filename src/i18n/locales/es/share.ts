@@ -67,7 +67,7 @@ export const shareMessages: Translations['share'] = {
   active: {
     status: 'Abierta · cierra %{time}',
     codeLabel: 'Código de revisión',
-    copyCode: 'Copiar el código %{code}',
+    copyCode: 'Copiar el código de revisión %{code}',
     codeCopied: 'Código copiado',
     copyLink: 'Copiar enlace',
     linkCopied: 'Enlace copiado',

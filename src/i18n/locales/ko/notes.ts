@@ -5,7 +5,6 @@ export const notesMessages: Translations['notes'] = {
   noteCount: { other: '메모 %{count}개' },
   you: '나',
   reply: '답글',
-  replyTo: '%{photo}에 답글 쓰기',
   photoNumber: '사진 %{number}',
   inputLabel: '메모 추가',
   send: '메모 보내기',
