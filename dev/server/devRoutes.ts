@@ -1,12 +1,16 @@
-import { emailSchema, idSchema } from '@shortroll/contract';
+import { accessCodeSchema, emailSchema, idSchema } from '@shortroll/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { DataControls } from './dataControls';
+import type { EntitlementControls } from './entitlementControls';
 import { faultSchema, type Fault, type FaultInjector } from './faultInjector';
 import type { MailSink } from './mailSink';
 
-export type DevControls = DataControls & FaultInjector & Omit<MailSink, 'sendMail'>;
+export type DevControls = DataControls &
+  EntitlementControls &
+  FaultInjector &
+  Omit<MailSink, 'sendMail'>;
 
 const emailFieldSchema = z.object({ email: emailSchema });
 type EmailField = z.infer<typeof emailFieldSchema>;
@@ -54,6 +58,17 @@ export function addDevRoutes(server: FastifyInstance, controls: DevControls): vo
     { schema: { params: z.object({ shareId: idSchema }) } },
     async ({ params }, reply) => {
       await controls.expireShare(params.shareId);
+      return reply.code(204).send();
+    },
+  );
+
+  server.post('/dev/access-codes', async () => ({ code: await controls.issueAccessCode() }));
+
+  server.post<{ Params: { code: string } }>(
+    '/dev/access-codes/:code/refund',
+    { schema: { params: z.object({ code: accessCodeSchema }) } },
+    async ({ params }, reply) => {
+      await controls.refundEntitlement(params.code);
       return reply.code(204).send();
     },
   );

@@ -13,6 +13,8 @@ import { parseSettings, type Settings } from '@shortroll/server/settings';
 import { createTemporaryDatabase } from './databases';
 import { createDataControls } from './dataControls';
 import { addDevRoutes, type DevControls } from './devRoutes';
+import { createEntitlementControls } from './entitlementControls';
+import { createFakeAppStore } from './fakeAppStore';
 import { installFaultInjector } from './faultInjector';
 import { createMailSink } from './mailSink';
 
@@ -95,6 +97,7 @@ async function startServices(
   const dependencies: ServerDependencies = {
     ...productionDependencies,
     mailer: mailSink,
+    storeClients: { app_store: createFakeAppStore(), google_play: null },
     ...options.overrideDependencies?.(productionDependencies),
   };
   cleanups.push(() => dependencies.database.$client.end());
@@ -108,6 +111,7 @@ async function startServices(
   await server.register(cors, CORS_OPTIONS);
   const controls: DevControls = {
     ...createDataControls(dependencies),
+    ...createEntitlementControls(dependencies),
     ...installFaultInjector(server),
     getSignInCode: mailSink.getSignInCode,
     getLatestSignInCode: mailSink.getLatestSignInCode,

@@ -5,6 +5,7 @@ import { createAccessPolicies } from './access/accessPolicies';
 import { addAccountRoutes } from './accounts/accountRoutes';
 import { addAuthRoutes } from './auth/authRoutes';
 import type { ServerDependencies } from './dependencies';
+import { addEntitlementRoutes } from './entitlements/entitlementRoutes';
 import { addHealthRoutes } from './health/healthRoutes';
 import { drainConnectionsOnClose } from './http/drainConnections';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
@@ -38,6 +39,7 @@ const ROUTE_GROUPS = [
   addVoteRoutes,
   addNoteRoutes,
   addResultRoutes,
+  addEntitlementRoutes,
   addLinkRoutes,
   addAssociationRoutes,
 ];

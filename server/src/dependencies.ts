@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 
 import { connectDatabase, type Database } from './database/database';
+import { createStoreClients } from './entitlements/stores/createStoreClients';
+import type { StoreClients } from './entitlements/stores/storeClients';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { createFileStorage, type FileStorage } from './storage/fileStorage';
@@ -12,6 +14,7 @@ export interface ServerDependencies {
   database: Database;
   storage: FileStorage;
   mailer: Mailer;
+  storeClients: StoreClients;
   getCurrentTime(): Date;
 }
 
@@ -25,6 +28,7 @@ export async function createDependencies(
     database: connectDatabase(settings, logger),
     storage: await createFileStorage(settings),
     mailer: createSmtpMailer(settings),
+    storeClients: await createStoreClients(settings),
     getCurrentTime: () => new Date(),
   };
 }

@@ -52,8 +52,18 @@ const settingsSchema = z
     ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
       z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'expected SHA-256 values like AB:CD:...'),
     ),
+
+    APP_STORE_ROOT_CERTIFICATE_FILES: createListSchema(z.string().min(1)),
+    APP_STORE_APPLE_ID: positiveIntegerSchema.optional(),
+    APP_STORE_BUNDLE_ID: z.string().default('com.shortroll.app'),
+    APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
+    APP_STORE_ONLINE_CHECKS: z.stringbool().default(true),
+    GOOGLE_PLAY_KEY_FILE: z.string().optional(),
   })
   .superRefine((settings, context) => {
+    if (settings.APP_STORE_ROOT_CERTIFICATE_FILES.length > 0 && !settings.APP_STORE_APPLE_ID) {
+      context.addIssue({ code: 'custom', path: ['APP_STORE_APPLE_ID'] });
+    }
     for (const name of ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const) {
       if (settings.STORAGE_DRIVER === 's3' && settings[name] === '') {
         context.addIssue({ code: 'custom', path: [name] });

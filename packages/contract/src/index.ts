@@ -1,4 +1,6 @@
+export * from './accessCode';
 export * from './auth';
+export * from './entitlements';
 export * from './errors';
 export * from './inputs';
 export * from './invitation';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  ACCESS_CODE_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_EXPIRY_DAYS,
   MAX_HOST_HINT_LENGTH,
@@ -85,6 +86,8 @@ export const signInCodeSchema = createCodeSchema('[0-9]', SIGN_IN_CODE_LENGTH);
 
 /** Accepts symbols that no code contains, so that a misread symbol reports an unknown code. */
 export const shareCodeSchema = createCodeSchema('[0-9A-Z]', SHARE_CODE_LENGTH);
+
+export const accessCodeSchema = createCodeSchema('[0-9A-Z]', ACCESS_CODE_LENGTH);
 
 export const expiryDaysSchema = z
   .int(ISSUES.out_of_range)
