@@ -1,0 +1,38 @@
+import type { DevServer } from '@shortroll/dev-server';
+
+import type { Device } from './device';
+import { seedSession } from './sharing';
+
+/** Redeems a new access code without the UI or an account, and returns the code. */
+export async function seedPro({ page }: Device, server: DevServer): Promise<string> {
+  const accessCode = await server.issueAccessCode();
+  await page.evaluate((code) => window.services.pro.redeemCode(code), accessCode);
+  return accessCode;
+}
+
+/** Signs in and buys Pro without the UI, and returns the access code. */
+export async function seedPurchase(device: Device, server: DevServer): Promise<string> {
+  await seedSession(device, server);
+  return device.page.evaluate(async () => {
+    await window.services.pro.purchasePro();
+    return window.services.pro.store.getState().entitlement!.accessCode;
+  });
+}
+
+/** Redeems `code` through the API, as `phoneCount` other phones would. */
+export async function redeemOnOtherPhones(
+  server: DevServer,
+  code: string,
+  phoneCount: number,
+): Promise<void> {
+  for (let index = 0; index < phoneCount; index += 1) {
+    const response = await fetch(`${server.url}/entitlements/redeem`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ code }),
+    });
+    if (!response.ok) {
+      throw new Error(`Redemption ${index + 1} failed with status ${response.status}`);
+    }
+  }
+}
