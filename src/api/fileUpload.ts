@@ -1,7 +1,8 @@
-import type { FilePath, FileTransfer, UploadResponse } from '@/platform';
+import type { FilePath, FileTransfer } from '@/platform';
 
-import { ApiError, createResponseError } from './apiError';
+import { createResponseError } from './apiError';
 import { createAuthorizationHeader } from './client';
+import { runWithInactivityTimeout } from './transferTimeout';
 
 export interface JpegUpload {
   url: string;
@@ -9,8 +10,6 @@ export interface JpegUpload {
   path: FilePath;
   signal: AbortSignal;
 }
-
-const INACTIVITY_TIMEOUT_MS = 30_000;
 
 function parseResponseBody(body: string): unknown {
   try {
@@ -20,37 +19,13 @@ function parseResponseBody(body: string): unknown {
   }
 }
 
-async function transferWithInactivityTimeout(
-  fileTransfer: FileTransfer,
-  { url, token, path, signal }: JpegUpload,
-): Promise<UploadResponse> {
-  const controller = new AbortController();
-  const abortTransfer = (): void => controller.abort();
-  let timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
-  signal.addEventListener('abort', abortTransfer);
-  try {
-    return await fileTransfer.uploadFile({
-      url,
-      path,
-      headers: { ...createAuthorizationHeader(token), 'Content-Type': 'image/jpeg' },
-      signal: controller.signal,
-      onProgress() {
-        clearTimeout(timer);
-        timer = setTimeout(abortTransfer, INACTIVITY_TIMEOUT_MS);
-      },
-    });
-  } catch (error) {
-    const isTimeout = controller.signal.aborted && !signal.aborted;
-    throw new ApiError(isTimeout ? 'timeout' : 'network_error', null, String(error));
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abortTransfer);
-  }
-}
-
 /** Rejects with `ApiError` unless the server answers 204. A slow upload that progresses goes on. */
 export async function uploadJpeg(fileTransfer: FileTransfer, upload: JpegUpload): Promise<void> {
-  const { status, body } = await transferWithInactivityTimeout(fileTransfer, upload);
+  const { url, token, path, signal } = upload;
+  const headers = { ...createAuthorizationHeader(token), 'Content-Type': 'image/jpeg' };
+  const { status, body } = await runWithInactivityTimeout(signal, (controls) =>
+    fileTransfer.uploadFile({ url, path, headers, ...controls }),
+  );
   if (status !== 204) {
     throw createResponseError(status, parseResponseBody(body));
   }

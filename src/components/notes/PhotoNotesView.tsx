@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PhotoFrame } from '@/components/share/PhotoFrame';
@@ -7,8 +7,10 @@ import { SyncNotice } from '@/components/share/SyncNotice';
 import { Notice, Screen, Text, TopBar } from '@/components/ui';
 import type { Share } from '@/database/shareRepository';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
+import { useScrollToNewNote } from '@/hooks/notes/useScrollToNewNote';
 import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
 import { useProjectState } from '@/hooks/useProjectStore';
+import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -46,35 +48,23 @@ export function PhotoNotesView({
   const { t } = useTranslation();
   const photoLabel = usePhotoLabel(photoId);
   const windowHeight = useWindowDimensions().height;
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isReplyPendingRef = useRef(false);
+  const { sharing } = useServices();
+  const projectId = useProjectState((state) => state.project.id);
+  const { scrollViewProps, requestScroll } = useScrollToNewNote();
 
-  function markReplyPending(): void {
-    isReplyPendingRef.current = true;
-  }
-
-  function scrollToPendingReply(): void {
-    if (isReplyPendingRef.current) {
-      isReplyPendingRef.current = false;
-      scrollViewRef.current?.scrollToEnd();
-    }
+  function sendReply(text: string): Promise<unknown> {
+    requestScroll();
+    return sharing.addNote(projectId, photoId, text);
   }
 
   return (
     <Screen
       header={<TopBar title={t('notes.title')} subtitle={photoLabel} />}
-      footer={
-        canReply ? (
-          <ReplyComposer photoId={photoId} onSubmit={markReplyPending} />
-        ) : (
-          <NotSharedNotice />
-        )
-      }
+      footer={canReply ? <ReplyComposer onSend={sendReply} /> : <NotSharedNotice />}
     >
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollViewProps}
         keyboardDismissMode="on-drag"
-        onContentSizeChange={scrollToPendingReply}
         contentContainerStyle={styles.content}
       >
         <SyncNotice share={share} offlineMessage={t('notes.offline')} />

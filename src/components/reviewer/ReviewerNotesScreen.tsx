@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { DeleteNoteDialog } from '@/components/notes/DeleteNoteDialog';
@@ -8,6 +8,7 @@ import { ReplyComposer } from '@/components/notes/ReplyComposer';
 import { fitImage } from '@/components/pager/pagerGeometry';
 import { Screen, Text, TopBar } from '@/components/ui';
 import type { JoinedNote } from '@/database/joinedNoteRepository';
+import { useScrollToNewNote } from '@/hooks/notes/useScrollToNewNote';
 import { useNoteAuthor } from '@/hooks/reviewer/useNoteAuthor';
 import {
   usePhotoNotes,
@@ -81,19 +82,11 @@ function PhotoNotes({ photoId }: { photoId: string }): ReactNode {
     photoIndex >= 0
       ? t('notes.photoNumber', { number: photoIndex + 1 })
       : t('reviewer.photoRemoved');
-  const scrollViewRef = useRef<ScrollView>(null);
-  const isScrollPendingRef = useRef(false);
+  const { scrollViewProps, requestScroll } = useScrollToNewNote();
 
   function sendNote(text: string): Promise<unknown> {
-    isScrollPendingRef.current = true;
+    requestScroll();
     return joinedReviews.addNote(shareId, photoId, text);
-  }
-
-  function scrollToSentNote(): void {
-    if (isScrollPendingRef.current) {
-      isScrollPendingRef.current = false;
-      scrollViewRef.current?.scrollToEnd();
-    }
   }
 
   return (
@@ -102,10 +95,9 @@ function PhotoNotes({ photoId }: { photoId: string }): ReactNode {
       footer={<ReplyComposer autoFocus={notes.length === 0} onSend={sendNote} />}
     >
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollViewProps}
         tabIndex={0}
         keyboardDismissMode="on-drag"
-        onContentSizeChange={scrollToSentNote}
         contentContainerStyle={styles.content}
       >
         <NotedPhoto photoId={photoId} label={photoLabel} />

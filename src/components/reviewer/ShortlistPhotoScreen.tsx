@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { MAX_ZOOM_SCALE, type Size } from '@/components/pager/pagerGeometry';
+import type { Size } from '@/components/pager/pagerGeometry';
 import { DOUBLE_TAP_SCALE } from '@/components/pager/useZoomGestures';
 import { IconButton, Screen, Text, TopBar } from '@/components/ui';
 import type { JoinedPhoto } from '@/database/joinedPhotoRepository';
@@ -32,7 +32,7 @@ function ViewerPage({ photoId, index, size }: ViewerPageProps): ReactNode {
       aria-label={t('notes.photoNumber', { number: index + 1 })}
       style={[styles.page, { width: size.width, height: size.height }]}
     >
-      <Zoomable isDoubleTapEnabled doubleTapScale={DOUBLE_TAP_SCALE} maxScale={MAX_ZOOM_SCALE}>
+      <Zoomable isDoubleTapEnabled doubleTapScale={DOUBLE_TAP_SCALE}>
         <PreviewImage shareId={shareId} photoId={photoId} fallback={<UnavailableImageIcon />} />
       </Zoomable>
     </View>
