@@ -28,6 +28,6 @@ it('stores a vote with 2 queries', async () => {
   ).toBe(2);
 });
 
-it('serves a preview with 2 queries', async () => {
-  expect(await countQueries(() => reviewer.sendRequest('GET', `/previews/${photoId}`))).toBe(2);
+it('serves a preview with 1 query', async () => {
+  expect(await countQueries(() => reviewer.sendRequest('GET', `/previews/${photoId}`))).toBe(1);
 });

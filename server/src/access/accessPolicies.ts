@@ -1,13 +1,23 @@
+import { idSchema } from '@shortroll/contract';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { shareParamsSchema } from '../http/params';
 import { createClosedError, createShareNotFoundError } from '../shares/shareErrors';
 import { isShareOpen } from '../shares/shareStatus';
-import { createAccessRepository } from './accessRepository';
-import type { Host, ShareHost, ShareMember, ShareReviewer, ShareSnapshot } from './callers';
+import { createAccessRepository, type PathIds, type SessionAccess } from './accessRepository';
+import type { Host, ShareHost, ShareMember, ShareReviewer } from './callers';
 import { getBearerToken, hashToken, isReviewerToken } from './tokens';
+
+const pathIdSchema = idSchema.nullable().default(null).catch(null);
+const pathIdsSchema = z.object({ shareId: pathIdSchema, photoId: pathIdSchema });
+const NO_PATH_IDS: PathIds = { shareId: null, photoId: null };
+
+interface PathPreview {
+  /** The preview of the route's `:photoId` in the caller's share, if there is one. */
+  previewId: string | null;
+}
 
 export interface AccessPolicy<Caller> {
   description: string;
@@ -24,7 +34,7 @@ export interface AccessPolicies {
   hostOrReviewer: AccessPolicy<Host | ShareReviewer>;
   shareHost: AccessPolicy<ShareHost>;
   shareReviewer: AccessPolicy<ShareReviewer>;
-  shareMember: AccessPolicy<ShareMember>;
+  shareMember: AccessPolicy<ShareMember & PathPreview>;
 }
 
 export function createTokenPolicy<Caller>(
@@ -46,30 +56,36 @@ export function createAccessPolicies({
 
   async function authorizeHost(
     token: string,
-    shareId: string | null = null,
-  ): Promise<Host & { share: ShareSnapshot | null }> {
-    const session = await repository.findSession(hashToken(token), shareId);
+    pathIds = NO_PATH_IDS,
+  ): Promise<Host & SessionAccess> {
+    const session = await repository.findSession(hashToken(token), pathIds);
     if (!session) {
       throw new HttpError('unauthorized', 'The bearer token is not a valid session token');
     }
     return { role: 'host', ...session };
   }
 
-  async function authorizeReviewer(token: string): Promise<ShareReviewer> {
-    const reviewer = await repository.findReviewer(hashToken(token));
+  async function authorizeReviewer(
+    token: string,
+    pathIds = NO_PATH_IDS,
+  ): Promise<ShareReviewer & PathPreview> {
+    const reviewer = await repository.findReviewer(hashToken(token), pathIds);
     // Deleting a share deletes its reviewers, so an unknown reviewer token also means `closed`.
     if (reviewer?.status !== 'active' || !isShareOpen(reviewer.share, getCurrentTime())) {
       throw createClosedError();
     }
-    return { role: 'reviewer', reviewerId: reviewer.id, share: reviewer.share };
+    return { role: 'reviewer', ...reviewer };
   }
 
-  async function authorizeMember(token: string, request: FastifyRequest): Promise<ShareMember> {
-    const shareId = shareParamsSchema.safeParse(request.params).data?.shareId ?? null;
+  async function authorizeMember(
+    token: string,
+    request: FastifyRequest,
+  ): Promise<ShareMember & PathPreview> {
+    const pathIds = pathIdsSchema.parse(request.params);
     const caller = isReviewerToken(token)
-      ? await authorizeReviewer(token)
-      : await authorizeHost(token, shareId);
-    if (caller.share === null || caller.share.id !== shareId) {
+      ? await authorizeReviewer(token, pathIds)
+      : await authorizeHost(token, pathIds);
+    if (caller.share === null || caller.share.id !== pathIds.shareId) {
       throw createShareNotFoundError();
     }
     return { ...caller, share: caller.share };

@@ -1,29 +1,9 @@
-import { and, eq, exists, isNotNull, isNull, lt, or, sql, sum } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, lt, or, sum } from 'drizzle-orm';
 
-import { getOnlyRow, type Database, type Queryable, type Transaction } from '../database/database';
+import { getOnlyRow, type Queryable, type Transaction } from '../database/database';
 import { isInManifest } from '../photos/photoRepository';
 import { sharedPhotos } from '../photos/photoTables';
 import { shares } from '../shares/shareTables';
-
-type FindPreviewId = (shareId: string, photoId: string) => Promise<string | null>;
-
-/** Every image request runs this query, so it is prepared once. */
-export function preparePreviewIdQuery(database: Database): FindPreviewId {
-  const query = database
-    .select({ previewId: sharedPhotos.previewId })
-    .from(sharedPhotos)
-    .where(
-      and(
-        eq(sharedPhotos.shareId, sql.placeholder('shareId')),
-        eq(sharedPhotos.photoId, sql.placeholder('photoId')),
-      ),
-    )
-    .prepare('find_preview_id');
-  return async (shareId, photoId) => {
-    const [photo] = await query.execute({ shareId, photoId });
-    return photo?.previewId ?? null;
-  };
-}
 
 export async function listPhotoIdsWithoutPreview(
   database: Queryable,

@@ -1,6 +1,7 @@
 import { missingPreviewsSchema } from '@shortroll/contract';
 import type { FastifyInstance } from 'fastify';
 
+import { HttpError } from '../http/httpError';
 import { photoParamsSchema, shareParamsSchema } from '../http/params';
 import { addRoute, type RouteContext } from '../http/route';
 import { acceptPreviewBodies, getPreviewBody } from './previewBody';
@@ -42,8 +43,10 @@ export function addPreviewRoutes(
       access: access.shareMember,
       schema: { params: photoParamsSchema },
       contentType: 'image/jpeg',
-      async handleRequest({ caller, params, request, reply }) {
-        const previewId = await service.getPreviewId(caller.share.id, params.photoId);
+      async handleRequest({ caller: { previewId }, params, request, reply }) {
+        if (previewId === null) {
+          throw new HttpError('not_found', `photoId ${params.photoId} has no preview in the share`);
+        }
         const etag = `"${previewId}"`;
         const isCached = request.headers['if-none-match'] === etag;
         const contents = isCached ? undefined : await service.readPreview(previewId, variant);

@@ -15,18 +15,13 @@ import { storeFiles } from '../storage/storeFiles';
 import { deletePreviews } from './previewDeletion';
 import { encodePreview, encodeThumbnail } from './previewImage';
 import { getPreviewKey, type PreviewVariant } from './previewKeys';
-import {
-  listPhotoIdsWithoutPreview,
-  preparePreviewIdQuery,
-  sumStoredBytes,
-} from './previewRepository';
+import { listPhotoIdsWithoutPreview, sumStoredBytes } from './previewRepository';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 interface PreviewService {
   uploadPreview(host: ShareHost, photoId: string, upload: Buffer): Promise<void>;
   listMissingPreviews(shareId: string): Promise<MissingPreviews>;
-  getPreviewId(shareId: string, photoId: string): Promise<string>;
   readPreview(previewId: string, variant: PreviewVariant): Promise<Uint8Array>;
 }
 
@@ -53,7 +48,6 @@ async function lockUploadTarget(
 
 export function createPreviewService(dependencies: ServerDependencies): PreviewService {
   const { database, storage, settings, getCurrentTime } = dependencies;
-  const findPreviewId = preparePreviewIdQuery(database);
 
   async function assertWithinQuota(transaction: Transaction, userId: string): Promise<void> {
     const storedBytes = await sumStoredBytes(transaction, userId);
@@ -85,14 +79,6 @@ export function createPreviewService(dependencies: ServerDependencies): PreviewS
 
     async listMissingPreviews(shareId) {
       return { photoIds: await listPhotoIdsWithoutPreview(database, shareId) };
-    },
-
-    async getPreviewId(shareId, photoId) {
-      const previewId = await findPreviewId(shareId, photoId);
-      if (previewId === null) {
-        throw new HttpError('not_found', `photoId ${photoId} has no preview in the share`);
-      }
-      return previewId;
     },
 
     readPreview: (previewId, variant) => storage.readFile(getPreviewKey(previewId, variant)),
