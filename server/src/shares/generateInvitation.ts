@@ -12,7 +12,7 @@ const LINK_TOKEN_BYTES = 16;
 export async function generateInvitation(
   database: Queryable,
 ): Promise<{ code: string; linkToken: string }> {
-  const code = generateCode(SHARE_CODE_LENGTH).join('');
+  const code = generateCode(SHARE_CODE_LENGTH);
   if (await findShareBy(database, 'code', code)) {
     return generateInvitation(database);
   }
