@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { DevServer } from '@shortroll/dev-server';
 
 import type { Device } from './device';
@@ -35,4 +36,10 @@ export async function redeemOnOtherPhones(
       throw new Error(`Redemption ${index + 1} failed with status ${response.status}`);
     }
   }
+}
+
+/** Fills in and submits the Redeem screen. */
+export async function submitAccessCode(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Access code' }).fill(text);
+  await page.getByRole('button', { name: 'Unlock Pro' }).click();
 }

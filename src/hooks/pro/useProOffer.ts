@@ -41,14 +41,16 @@ export function useProOffer(): ProOffer {
     { errorDisplay: 'inline' },
   );
 
+  const notice = selectOfferNotice({
+    isOnline,
+    isPriceUnavailable: price.status === 'unavailable',
+    paymentStatus,
+    outcome: errorMessage === null ? outcome : 'failed',
+  });
+
   return {
     price,
-    notice: selectOfferNotice({
-      isOnline,
-      isPriceUnavailable: price.status === 'unavailable',
-      paymentStatus,
-      outcome: errorMessage === null ? outcome : 'failed',
-    }),
+    notice: isPending ? null : notice,
     errorMessage,
     runningAction: isPending ? lastAction : null,
     startCheckout: runAction,
