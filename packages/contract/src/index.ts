@@ -1,4 +1,5 @@
 export * from './accessCode';
+export * from './ai';
 export * from './auth';
 export * from './entitlements';
 export * from './errors';

@@ -19,6 +19,9 @@ export const MAX_CHANGES_PER_PAGE = 1000;
 export const ACCESS_CODE_LENGTH = 16;
 export const DEFAULT_REDEEM_LIMIT = 5;
 
+export const MAX_AI_PHOTOS_PER_RUN = 500;
+export const MAX_AI_PHOTOS_PER_DAY = 2000;
+
 export const PREVIEW_LONG_EDGE = 1600;
 export const PREVIEW_JPEG_QUALITY = 0.7;
 export const MAX_PREVIEW_BYTES = 5 * 1024 * 1024;
