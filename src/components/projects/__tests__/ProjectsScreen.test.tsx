@@ -1,5 +1,6 @@
 import { pressButton } from '@test/support/pressButton';
 import { createTestServices, renderApp } from '@test/support/renderApp';
+import { createTestJoinedReview } from '@test/support/testJoinedReview';
 import { createTestProject } from '@test/support/testProject';
 import { insertTestShareRow, type ShareRowOptions } from '@test/support/testShareRow';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -130,5 +131,48 @@ describe('delete', () => {
     await pressButton('Delete');
 
     expect(screen.queryByText('Cloud deletion pending')).toBeNull();
+  });
+});
+
+describe('joined review', () => {
+  async function renderReviewWithUnsentVote() {
+    const services = await createTestServices();
+    services.platform.networkMonitor.setValue(false);
+    const { shareId, photoIds } = await createTestJoinedReview(services);
+    await services.joinedReviews.saveVote(shareId, {
+      photoId: photoIds[0],
+      value: 'keep',
+      roundNumber: 1,
+    });
+    await renderApp({ services });
+  }
+
+  it('counts the votes of the reviewer', async () => {
+    await renderReviewWithUnsentVote();
+
+    expect(await screen.findByText('1 kept · 0 skipped · 2 undecided')).toBeOnTheScreen();
+  });
+
+  it('shows the unsent count', async () => {
+    await renderReviewWithUnsentVote();
+
+    expect(await screen.findByText('1 vote or note not sent yet')).toBeOnTheScreen();
+  });
+
+  it('warns that removal loses unsent votes', async () => {
+    await renderReviewWithUnsentVote();
+
+    await pressMenuItem('Remove from this phone');
+
+    expect(screen.getByText('1 unsent vote or note will be lost.')).toBeOnTheScreen();
+  });
+
+  it('removes the review when the user confirms', async () => {
+    await renderReviewWithUnsentVote();
+    await pressMenuItem('Remove from this phone');
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
 });
