@@ -3,6 +3,7 @@ import type { HintReason } from '@shortroll/analysis';
 import type { SqlValue } from '@/platform';
 
 import type { SqlReader, SqlTransaction } from './database';
+import type { NotCheckedCause } from './photoAnalysisRepository';
 
 export type Decision = 'undecided' | 'keep' | 'skip';
 
@@ -17,6 +18,8 @@ export interface PhotoHint {
   faceCount: number;
   similarGroup: string | null;
   similarGroupSize: number;
+  /** 0 for the best frame, null outside a group. */
+  rankInGroup: number | null;
   suggestion: 'keep' | 'skip' | 'none';
   reason: HintReason | null;
 }
@@ -40,6 +43,8 @@ export interface Photo extends NewPhoto {
   skipVoteCount: number;
   noteCount: number;
   hint: PhotoHint | null;
+  /** Set when the photo has no hint because its analysis failed. */
+  notCheckedCause: NotCheckedCause | null;
 }
 
 /** Returns the rows as one JSON value, because each row that crosses to JavaScript has a cost. */
@@ -57,7 +62,9 @@ async function queryPhotos(
        'hint', CASE WHEN source IS NOT NULL THEN json_object(
          'source', source, 'blurScore', blur_score, 'faceCount', face_count,
          'similarGroup', similar_group, 'similarGroupSize', similar_group_size,
-         'suggestion', suggestion, 'reason', reason) END
+         'rankInGroup', rank_in_group, 'suggestion', suggestion, 'reason', reason) END,
+       'notCheckedCause', CASE WHEN source IS NULL THEN (
+         SELECT not_checked_cause FROM photo_analyses WHERE photo_id = photos.id) END
      ) ORDER BY sort_index) AS photos
      FROM photos LEFT JOIN hints ON hints.photo_id = photos.id
      WHERE ${condition}`,

@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { RunSummary } from './hintService';
+
+export interface RunProgress {
+  phase: 'uploading' | 'analyzing';
+  processedCount: number;
+  totalCount: number;
+  /** Null until there is an estimate. */
+  remainingMs: number | null;
+}
+
+export type RunState =
+  | { status: 'running'; progress: RunProgress | null }
+  | { status: 'interrupted'; error: unknown }
+  | { status: 'stopped' }
+  | { status: 'finished'; summary: RunSummary };
+
+/** Keyed by project id. */
+export type RunStore = StoreApi<Record<string, RunState | undefined>>;
+
+export interface RunContext {
+  projectId: string;
+  signal: AbortSignal;
+  reportProgress(progress: RunProgress): void;
+}
+
+export interface RunTracker {
+  store: RunStore;
+  /** Starts `executeRun`, or joins the project's current run. A failure goes to `store`. */
+  startRun(
+    projectId: string,
+    executeRun: (context: RunContext) => Promise<RunSummary>,
+  ): Promise<void>;
+  /** Aborts the project's run, waits until it has settled, and then calls `cleanUp`. */
+  stopRun(projectId: string, cleanUp?: () => Promise<void>): Promise<void>;
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new Error('The analysis run was aborted');
+  }
+}
+
+export function createRunTracker(): RunTracker {
+  const store: RunStore = createStore(() => ({}));
+  const runs = new Map<string, { controller: AbortController; completion: Promise<void> }>();
+  const stoppingProjectIds = new Set<string>();
+
+  async function trackRun(
+    projectId: string,
+    signal: AbortSignal,
+    executeRun: (context: RunContext) => Promise<RunSummary>,
+  ): Promise<void> {
+    const reportProgress = (progress: RunProgress | null): void =>
+      store.setState({ [projectId]: { status: 'running', progress } });
+    reportProgress(null);
+    const finalState = await executeRun({ projectId, signal, reportProgress }).then(
+      (summary): RunState => ({ status: 'finished', summary }),
+      (error: unknown): RunState =>
+        signal.aborted ? { status: 'stopped' } : { status: 'interrupted', error },
+    );
+    runs.delete(projectId);
+    store.setState({ [projectId]: finalState });
+  }
+
+  return {
+    store,
+
+    async startRun(projectId, executeRun) {
+      if (!runs.has(projectId) && !stoppingProjectIds.has(projectId)) {
+        const controller = new AbortController();
+        const completion = trackRun(projectId, controller.signal, executeRun);
+        runs.set(projectId, { controller, completion });
+      }
+      await runs.get(projectId)?.completion;
+    },
+
+    async stopRun(projectId, cleanUp = async () => {}) {
+      const run = runs.get(projectId);
+      stoppingProjectIds.add(projectId);
+      run?.controller.abort();
+      await run?.completion;
+      await cleanUp().finally(() => stoppingProjectIds.delete(projectId));
+      store.setState({ [projectId]: { status: 'stopped' } });
+    },
+  };
+}
