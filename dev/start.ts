@@ -55,6 +55,7 @@ async function startApiServer(options: {
     databaseUrl,
     storageDirectory,
     isVerbose: true,
+    hasRealAnalyzer: true,
   });
   console.log(`Server:  ${options.publicUrl} (sign-in codes appear in this terminal)`);
   return server;

@@ -10,6 +10,7 @@ import { startWorker } from '@shortroll/server/jobs/worker';
 import { createLogger } from '@shortroll/server/logger';
 import { parseSettings, type Settings } from '@shortroll/server/settings';
 
+import { createCannedAnalyzer } from './cannedAnalyzer';
 import { createTemporaryDatabase } from './databases';
 import { createDataControls } from './dataControls';
 import { addDevRoutes, type DevControls } from './devRoutes';
@@ -34,6 +35,8 @@ export interface DevServerOptions {
   isVerbose?: boolean;
   /** False leaves every job to `runPendingJobs`. */
   hasWorker?: boolean;
+  /** True runs cloud AI on the real models. The default returns canned measurements. */
+  hasRealAnalyzer?: boolean;
   settings?: Partial<Settings>;
   /** Receives the production dependencies, and returns the ones to use in place of the defaults. */
   overrideDependencies?(dependencies: ServerDependencies): Partial<ServerDependencies>;
@@ -98,9 +101,13 @@ async function startServices(
     ...productionDependencies,
     mailer: mailSink,
     storeClients: { app_store: createFakeAppStore(), google_play: null },
+    photoAnalyzer: options.hasRealAnalyzer
+      ? productionDependencies.photoAnalyzer
+      : createCannedAnalyzer(),
     ...options.overrideDependencies?.(productionDependencies),
   };
   cleanups.push(() => dependencies.database.$client.end());
+  cleanups.push(() => dependencies.photoAnalyzer.close());
   await migrateDatabase(dependencies.database, dependencies.logger);
   if (hasWorker) {
     const worker = await startWorker(dependencies);

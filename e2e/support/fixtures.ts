@@ -30,6 +30,8 @@ interface TestFixtures {
 export interface WorkerOptions {
   /** The photo library's directory. Undefined selects the generated samples. */
   photoDirectory: string | undefined;
+  /** True runs cloud AI on the real models in place of canned measurements. */
+  hasRealAnalyzer: boolean;
 }
 
 interface WorkerFixtures {
@@ -39,6 +41,7 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestFixtures, WorkerOptions & WorkerFixtures>({
   photoDirectory: [undefined, { scope: 'worker', option: true }],
+  hasRealAnalyzer: [false, { scope: 'worker', option: true }],
 
   launchOptions: [
     ({ launchOptions }, provide) => provide({ ...getLaunchOptions(), ...launchOptions }),
@@ -55,11 +58,10 @@ export const test = baseTest.extend<TestFixtures, WorkerOptions & WorkerFixtures
   ],
 
   workerServer: [
-    // Playwright requires a destructured first parameter, and ESLint forbids an empty one.
-    async ({ browserName: _browserName }, provide) => {
+    async ({ hasRealAnalyzer }, provide) => {
       // Imported on demand, because loading the server takes seconds.
       const { startDevServer } = await import('@shortroll/dev-server');
-      const server = await startDevServer({});
+      const server = await startDevServer({ hasRealAnalyzer });
       await provide(server);
       await server.close();
     },

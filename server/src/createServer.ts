@@ -3,6 +3,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { createAccessPolicies } from './access/accessPolicies';
 import { addAccountRoutes } from './accounts/accountRoutes';
+import { addAiPreviewRoutes, addAiRoutes } from './ai/aiRoutes';
 import { addAuthRoutes } from './auth/authRoutes';
 import type { ServerDependencies } from './dependencies';
 import { addEntitlementRoutes } from './entitlements/entitlementRoutes';
@@ -40,6 +41,8 @@ const ROUTE_GROUPS = [
   addNoteRoutes,
   addResultRoutes,
   addEntitlementRoutes,
+  addAiRoutes,
+  addAiPreviewRoutes,
   addLinkRoutes,
   addAssociationRoutes,
 ];

@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 
+import type { PhotoAnalyzer } from './ai/photoAnalyzer';
+import { createAnalyzerPool } from './ai/pool/analyzerPool';
 import { connectDatabase, type Database } from './database/database';
 import { createStoreClients } from './entitlements/stores/createStoreClients';
 import type { StoreClients } from './entitlements/stores/storeClients';
@@ -15,6 +17,7 @@ export interface ServerDependencies {
   storage: FileStorage;
   mailer: Mailer;
   storeClients: StoreClients;
+  photoAnalyzer: PhotoAnalyzer;
   getCurrentTime(): Date;
 }
 
@@ -29,6 +32,7 @@ export async function createDependencies(
     storage: await createFileStorage(settings),
     mailer: createSmtpMailer(settings),
     storeClients: await createStoreClients(settings),
+    photoAnalyzer: createAnalyzerPool({ threadCount: settings.AI_THREAD_COUNT, logger }),
     getCurrentTime: () => new Date(),
   };
 }

@@ -30,6 +30,7 @@ async function runServer(): Promise<void> {
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([server?.close(), worker?.stop()]);
+  await dependencies.photoAnalyzer.close();
   await dependencies.database.$client.end();
 }
 

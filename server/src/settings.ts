@@ -28,7 +28,9 @@ const settingsSchema = z
     REQUESTS_PER_MINUTE: positiveIntegerSchema.default(6000),
 
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
-    DATABASE_POOL_SIZE: positiveIntegerSchema.min(3).default(10),
+    DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(10),
+
+    AI_THREAD_COUNT: positiveIntegerSchema.default(2),
 
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp(s):// URL' }),
     MAIL_FROM: z.string().includes('@'),

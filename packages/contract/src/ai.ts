@@ -19,11 +19,14 @@ export const createAiRunRequestSchema = z
     photoIds: photoIdsSchema
       .refine((ids) => new Set(ids).size === ids.length, 'photoIds must be unique')
       .optional(),
-    /** If this share is active, the run reads its previews and capture times. */
+    /** If this share is active, the run reads its previews in place of uploads. */
     shareId: idSchema.optional(),
     /** Proves the ownership of `shareId` when the bearer token is an entitlement token. */
     sessionToken: z.string().max(200).optional(),
-    /** Capture times by `photoId`, from any common origin. A photo without one joins no group. */
+    /**
+     * Capture times by `photoId`, from any common origin. Defaults to those of the share. A photo
+     * without one joins no group.
+     */
     captureOffsetsMs: z.record(idSchema, z.int()).optional(),
   })
   .refine((request) => request.photoIds ?? request.shareId, 'photoIds or shareId is required');

@@ -1,5 +1,7 @@
+import { deleteRunsOfHolders } from '../ai/runDeletion';
 import type { Transaction } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
+import { listHolderIdsOfUser } from '../entitlements/entitlementRepository';
 import { deleteShareWithPreviews } from '../shares/shareDeletion';
 import { lockSharesOfHost } from '../shares/shareRepository';
 import { runWithAccountLock } from './accountLock';
@@ -10,13 +12,18 @@ interface AccountService {
   deleteAccount(userId: string): Promise<void>;
 }
 
-async function deleteUserContent(transaction: Transaction, userId: string): Promise<void> {
-  for (const shareId of await lockSharesOfHost(transaction, userId)) {
-    await deleteShareWithPreviews(transaction, shareId);
+export function createAccountService({
+  database,
+  getCurrentTime,
+}: ServerDependencies): AccountService {
+  async function deleteUserContent(transaction: Transaction, userId: string): Promise<void> {
+    for (const shareId of await lockSharesOfHost(transaction, userId)) {
+      await deleteShareWithPreviews(transaction, shareId);
+    }
+    const holderIds = await listHolderIdsOfUser(transaction, userId);
+    await deleteRunsOfHolders(transaction, holderIds, getCurrentTime());
   }
-}
 
-export function createAccountService({ database }: ServerDependencies): AccountService {
   return {
     deleteCloudData: (userId) =>
       runWithAccountLock(database, userId, (transaction) => deleteUserContent(transaction, userId)),

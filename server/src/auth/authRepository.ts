@@ -37,3 +37,11 @@ export async function insertSession(
 export async function deleteSession(database: Queryable, tokenHash: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
+
+export async function findSessionUserId(
+  database: Queryable,
+  tokenHash: string,
+): Promise<string | undefined> {
+  const [session] = await database.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));
+  return session?.userId;
+}

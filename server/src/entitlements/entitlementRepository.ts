@@ -130,3 +130,13 @@ export function findActivePurchaser(
 ): Promise<HolderRecord | undefined> {
   return findActiveHolder(database, eq(entitlements.userId, userId), isNull(proHolders.tokenHash));
 }
+
+/** Includes the holders of refunded purchases. */
+export async function listHolderIdsOfUser(database: Queryable, userId: string): Promise<string[]> {
+  const rows = await database
+    .select({ id: proHolders.id })
+    .from(proHolders)
+    .innerJoin(entitlements, eq(entitlements.id, proHolders.entitlementId))
+    .where(and(eq(entitlements.userId, userId), isNull(proHolders.tokenHash)));
+  return rows.map((row) => row.id);
+}

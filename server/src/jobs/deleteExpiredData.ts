@@ -1,3 +1,4 @@
+import { deleteExpiredRuns } from '../ai/runDeletion';
 import { deleteSignInCodes } from '../auth/authRepository';
 import type { ServerDependencies } from '../dependencies';
 import { deleteStalePreviews } from '../previews/previewDeletion';
@@ -11,6 +12,7 @@ export async function deleteExpiredData({
 }: ServerDependencies): Promise<void> {
   const currentTime = getCurrentTime();
   await deleteStalePreviews(database, currentTime);
+  await deleteExpiredRuns(database, currentTime);
   await deleteExpiredCounters(database, currentTime);
   // An expired code stays for a day, so that a late user is told that it expired.
   await deleteSignInCodes(database, addMilliseconds(currentTime, -DAY_MS));

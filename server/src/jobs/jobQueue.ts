@@ -24,6 +24,17 @@ export async function enqueueJob(
     )`);
 }
 
+/** Enqueues `jobCount` jobs without a payload in one statement. */
+export async function enqueueIdenticalJobs(
+  database: Queryable,
+  taskName: string,
+  jobCount: number,
+): Promise<void> {
+  await database.execute(
+    sql`SELECT (graphile_worker.add_job(${taskName})).id FROM generate_series(1, ${jobCount})`,
+  );
+}
+
 /** Returns false when the job has already started or finished. */
 export async function cancelJob(database: Queryable, jobKey: string): Promise<boolean> {
   const { rows } = await database.execute(

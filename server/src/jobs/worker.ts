@@ -1,5 +1,7 @@
-import { run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { run, type RunnerOptions, type TaskList } from 'graphile-worker';
 
+import { analyzeNextPhoto } from '../ai/analysisJob';
+import { ANALYZE_PHOTO_TASK } from '../ai/photoQueue';
 import type { ServerDependencies } from '../dependencies';
 import {
   ACKNOWLEDGE_PURCHASE_TASK,
@@ -10,14 +12,22 @@ import { DELETE_FILES_TASK, runFileDeletionJob } from '../storage/fileDeletion';
 import { deleteExpiredData } from './deleteExpiredData';
 import { createWorkerLogger } from './workerLogger';
 
-const JOB_CONCURRENCY = 4;
+const GENERAL_CONCURRENCY = 4;
 
-const CRONTAB = `
+const GENERAL_CRONTAB = `
 */10 * * * * deleteExpiredData ?max=1
 0 4 * * * recordVoidedPurchases ?max=10&fill=1d
 `;
 
-function createTaskList(dependencies: ServerDependencies): TaskList {
+/** Replaces a job whose worker was killed before it leased a photo, so that it has no recovery job. */
+const ANALYSIS_CRONTAB = `* * * * * ${ANALYZE_PHOTO_TASK} ?max=1`;
+
+interface Worker {
+  /** Waits for the jobs in progress. */
+  stop(): Promise<void>;
+}
+
+function createGeneralTasks(dependencies: ServerDependencies): TaskList {
   return {
     [DELETE_FILES_TASK]: (payload) => runFileDeletionJob(dependencies.storage, payload),
     deleteExpiredData: () => deleteExpiredData(dependencies),
@@ -26,19 +36,37 @@ function createTaskList(dependencies: ServerDependencies): TaskList {
   };
 }
 
+function createAnalysisTasks(dependencies: ServerDependencies): TaskList {
+  return { [ANALYZE_PHOTO_TASK]: () => analyzeNextPhoto(dependencies) };
+}
+
 export function createWorkerOptions(dependencies: ServerDependencies): RunnerOptions {
   return {
     pgPool: dependencies.database.$client,
     logger: createWorkerLogger(dependencies.logger),
-    taskList: createTaskList(dependencies),
+    taskList: { ...createGeneralTasks(dependencies), ...createAnalysisTasks(dependencies) },
     noHandleSignals: true,
   };
 }
 
-export function startWorker(dependencies: ServerDependencies): Promise<Runner> {
-  return run({
-    ...createWorkerOptions(dependencies),
-    concurrency: JOB_CONCURRENCY,
-    crontab: CRONTAB,
+/** Analysis has its own runner, so that it never occupies the job slots of file deletion. */
+export async function startWorker(dependencies: ServerDependencies): Promise<Worker> {
+  const options = createWorkerOptions(dependencies);
+  const generalRunner = await run({
+    ...options,
+    taskList: createGeneralTasks(dependencies),
+    concurrency: GENERAL_CONCURRENCY,
+    crontab: GENERAL_CRONTAB,
   });
+  const analysisRunner = await run({
+    ...options,
+    taskList: createAnalysisTasks(dependencies),
+    concurrency: dependencies.settings.AI_THREAD_COUNT,
+    crontab: ANALYSIS_CRONTAB,
+  });
+  return {
+    async stop() {
+      await Promise.all([generalRunner.stop(), analysisRunner.stop()]);
+    },
+  };
 }

@@ -1,0 +1,58 @@
+// A job names no photo. There is one job for each queued photo, and it leases whichever photo is
+// next when it starts. So the order of jobs affects neither fairness nor recovery.
+import { randomInt } from 'node:crypto';
+
+import { runInTransaction, type Database, type Transaction } from '../database/database';
+import { cancelJob, enqueueIdenticalJobs, enqueueJob } from '../jobs/jobQueue';
+import type { RunPhotoRow } from './aiTables';
+import { leasePhoto, lockNextRun } from './leaseRepository';
+import { ANALYSIS_TIMEOUT_MS } from './photoAnalyzer';
+
+export const ANALYZE_PHOTO_TASK = 'analyzeNextPhoto';
+
+const MIN_LEASE_MS = ANALYSIS_TIMEOUT_MS + 5000;
+/** Separates the retries of a photo that crashes the process from those of its neighbours. */
+const LEASE_JITTER_MS = 20_000;
+
+function getRecoveryJobKey({ runId, photoId }: RunPhotoRow): string {
+  return `ai-lease:${runId}:${photoId}`;
+}
+
+/** Call this in the transaction that queues the photos. */
+export function enqueueAnalysisJobs(transaction: Transaction, photoCount: number): Promise<void> {
+  return enqueueIdenticalJobs(transaction, ANALYZE_PHOTO_TASK, photoCount);
+}
+
+/**
+ * graphile-worker keeps the job of a killed worker locked for 4 hours. So each lease gets a
+ * recovery job, which is due when the lease expires.
+ */
+async function leaseWithRecoveryJob(
+  transaction: Transaction,
+  runId: string,
+): Promise<RunPhotoRow | undefined> {
+  const leaseMs = MIN_LEASE_MS + randomInt(LEASE_JITTER_MS);
+  const photo = await leasePhoto(transaction, runId, leaseMs);
+  if (photo) {
+    const options = { jobKey: getRecoveryJobKey(photo), delayMs: leaseMs };
+    await enqueueJob(transaction, ANALYZE_PHOTO_TASK, {}, options);
+  }
+  return photo;
+}
+
+/** Returns undefined when no photo is available. */
+export async function leaseNextPhoto(database: Database): Promise<RunPhotoRow | undefined> {
+  const { runId, photo } = await runInTransaction(database, async (transaction) => {
+    const runId = await lockNextRun(transaction);
+    return { runId, photo: runId ? await leaseWithRecoveryJob(transaction, runId) : undefined };
+  });
+  // Another job can take the run's last photo while this one waits for the lock.
+  return runId && !photo ? leaseNextPhoto(database) : photo;
+}
+
+export async function cancelRecoveryJob(
+  transaction: Transaction,
+  photo: RunPhotoRow,
+): Promise<void> {
+  await cancelJob(transaction, getRecoveryJobKey(photo));
+}
