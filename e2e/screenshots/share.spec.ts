@@ -142,3 +142,26 @@ test('accessibility: share with added photos and other sessions', async ({
   await seedSession(device, server);
   await captureShareState(page, 'other-account', 'Shared from another account');
 });
+
+test('accessibility: share loading and empty states', async ({ openDevice, server }) => {
+  const device = await openDevice();
+  const { page } = device;
+  const project = await seedProject(device, { photoCount: 1 });
+  await seedSession(device, server);
+  await seedShare(device, project);
+  await device.updateSettings({ stalledSqlPattern: 'round_photos' });
+  await device.pushRoute(`/projects/${project.projectId}/share`);
+  await expect(page.getByRole('heading', { name: 'Share' })).toBeVisible();
+  await captureState(page, 'share', 'loading');
+
+  await device.updateSettings({ stalledSqlPattern: null, isOffline: true });
+  await captureShareState(page, 'active-offline', 'New votes arrive when you reconnect');
+
+  await device.setOffline(false);
+  await pressButton(page, /^Add photos/);
+  await captureShareState(page, 'nothing-to-add', 'Every photo is shared');
+
+  await device.updateSettings({ failingSqlPattern: 'round_photos' });
+  await pressButton(page, 'Back');
+  await captureShareState(page, 'load-error', 'This didn’t load');
+});

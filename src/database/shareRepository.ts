@@ -1,4 +1,4 @@
-import type { HostShare, ShareStatus } from '@shortroll/contract';
+import type { HostShare } from '@shortroll/contract';
 
 import type { SqlValue } from '@/platform';
 
