@@ -5,6 +5,7 @@ import { expect, test, type OpenDevice } from '../support/fixtures';
 import { getButton } from '../support/pager';
 import {
   expectPreviewLoaded,
+  listCachedFiles,
   openSharingHost,
   pressVoteButtons,
   refreshJoinedReviews,
@@ -58,9 +59,12 @@ async function seedCommentedReview(openDevice: OpenDevice, server: DevServer) {
 }
 
 test('accessibility: reviewer review', async ({ openDevice, server }) => {
-  const { device, page, shareId } = await seedCommentedReview(openDevice, server);
+  const { device, page, shareId, photoIds } = await seedCommentedReview(openDevice, server);
   await device.pushRoute(`/reviews/${shareId}`);
   await expectPreviewLoaded(page);
+  await expect
+    .poll(() => listCachedFiles(device, shareId))
+    .toContain(`${photoIds.at(-1)}.thumbnail.jpg`);
   await captureState(page, 'reviewer', 'voting');
 
   await pressVoteButtons(page, ['Keep']);
@@ -83,8 +87,8 @@ test('accessibility: reviewer review', async ({ openDevice, server }) => {
   await captureState(page, 'reviewer', 'grid');
 
   await getButton(page, `Photo ${PHOTO_COUNT}, Undecided`).click();
-  await expect(page.getByTestId('current-card')).toContainText(/Low resolution|Not downloaded/);
-  await captureState(page, 'reviewer', 'not-downloaded');
+  await expect(page.getByTestId('current-card')).toContainText('Low resolution');
+  await captureState(page, 'reviewer', 'low-resolution');
 
   await getButton(page, 'Finish').click();
   await expect(page.getByText('Finish now?')).toBeVisible();
@@ -108,6 +112,11 @@ test('accessibility: reviewer downloads', async ({ openDevice, server }) => {
   await device.pushRoute(`/reviews/${shareId}`);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureState(page, 'reviewer', 'image-failed');
+
+  await device.setOffline(true);
+  await expect(page.getByTestId('current-card')).toContainText('Not downloaded yet');
+  await captureState(page, 'reviewer', 'not-downloaded');
+  await device.setOffline(false);
 
   await getButton(page, 'Download for offline').click();
   await startButton.click();

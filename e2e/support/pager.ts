@@ -16,7 +16,7 @@ export async function expectCurrentPhoto(page: Page, label: string): Promise<voi
 }
 
 export function getCurrentImage(page: Page): Locator {
-  return page.getByTestId('current-card').locator('img');
+  return page.getByTestId('current-card').locator('img').last();
 }
 
 /** Moves the mouse to the middle of the current photo once it has loaded, and returns that point. */

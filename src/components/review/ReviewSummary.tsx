@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 
-import { Button, CardFanArt, Text } from '@/components/ui';
+import { PagerSummary } from '@/components/pager/PagerSummary';
+import { Button } from '@/components/ui';
 import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { useReviewSession } from '@/hooks/review/useReviewSession';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation, type Translate } from '@/i18n';
-import { createThemedStyles, RADII, SPACING } from '@/theme';
-
-const MIN_HEIGHT_FOR_ART = 440;
-const COUNTED_FILTERS = ['kept', 'skipped', 'undecided'] as const;
 
 function describeTarget(t: Translate, keptCount: number, targetCount: number): string {
   if (keptCount === targetCount) {
@@ -27,7 +21,7 @@ function NextSteps({ undecidedCount }: { undecidedCount: number }): ReactNode {
   const openRoute = useOpenProjectRoute();
   const { selectFilter } = useReviewSession();
   return (
-    <View>
+    <>
       {undecidedCount > 0 ? (
         <Button
           label={t('review.actions.reviewUndecided', { count: undecidedCount })}
@@ -41,70 +35,23 @@ function NextSteps({ undecidedCount }: { undecidedCount: number }): ReactNode {
         variant="text"
         onPress={() => openRoute('share')}
       />
-    </View>
+    </>
   );
 }
 
 /** Follows the last photo of the selected filter. */
 export function ReviewSummary(): ReactNode {
-  const styles = useStyles();
-  const { t, formatNumber } = useTranslation();
-  const [{ height }, handleLayout] = useLayoutSize();
-  const counts = useProjectState((state) => state.filterCounts);
+  const { t } = useTranslation();
+  const { kept, skipped, undecided } = useProjectState((state) => state.filterCounts);
   const targetCount = useProjectState((state) => state.project.targetCount);
-  const isComplete = counts.undecided === 0;
-  const title = t(isComplete ? 'review.summary.completeTitle' : 'review.summary.endTitle');
-  useAnnouncement(title);
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      onLayout={handleLayout}
-      contentContainerStyle={styles.summary}
+    <PagerSummary
+      counts={{ keep: kept, skip: skipped, undecided }}
+      completeTitle={t('review.summary.completeTitle')}
+      message={targetCount === null ? undefined : describeTarget(t, kept, targetCount)}
     >
-      {height >= MIN_HEIGHT_FOR_ART && (
-        <CardFanArt icon={isComplete ? 'heart' : 'flag'} hasCheckmark={isComplete} width={190} />
-      )}
-      <View>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {targetCount !== null && (
-          <Text color="textSecondary" align="center">
-            {describeTarget(t, counts.kept, targetCount)}
-          </Text>
-        )}
-      </View>
-      <View style={styles.counts}>
-        {COUNTED_FILTERS.map((filter) => (
-          <View key={filter} accessible style={styles.count}>
-            <Text variant="heading" color={filter === 'kept' ? 'keepText' : 'text'}>
-              {formatNumber(counts[filter])}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {t(`review.filters.${filter}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <NextSteps undecidedCount={counts.undecided} />
-    </ScrollView>
+      <NextSteps undecidedCount={undecided} />
+    </PagerSummary>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  summary: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-  },
-  counts: { flexDirection: 'row', gap: SPACING.sm },
-  count: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
-    borderRadius: RADII.card,
-    backgroundColor: colors.surface,
-  },
-}));

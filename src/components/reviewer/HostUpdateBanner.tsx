@@ -5,7 +5,7 @@ import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
-import { getJoinedReviewStatus } from '@/services/joinedReviews/reviewStatus';
+import { isRoundWaiting } from '@/services/joinedReviews/reviewStatus';
 import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
 
 interface BannerProps {
@@ -33,26 +33,27 @@ export function HostUpdateBanner(): ReactNode {
   const { t } = useTranslation();
   const openRoute = useOpenReviewRoute();
   const { showRound } = useReviewerSession();
-  const status = useReviewerState((state) => getJoinedReviewStatus(state.review));
   const roundNumber = useReviewerState((state) => state.review.roundNumber);
-  const isRoundListed = useReviewerState((state) => state.listedRoundNumber === roundNumber);
+  const hasShortlist = useReviewerState((state) => state.review.shortlistPhotoIds !== null);
+  const hasUnlistedRound = useReviewerState(
+    (state) => isRoundWaiting(state.review) && state.listedRoundNumber !== roundNumber,
+  );
 
-  if (status === 'shortlistPublished') {
+  if (hasUnlistedRound) {
     return (
-      <Banner
-        icon="heart"
-        label={t('reviewer.shortlist.readyTitle')}
-        onPress={() => openRoute('shortlist')}
-      />
-    );
-  }
-  return (
-    status === 'roundWaiting' &&
-    !isRoundListed && (
       <Banner
         icon="repeat"
         label={t('reviewer.round.title', { roundNumber })}
         onPress={() => showRound(roundNumber)}
+      />
+    );
+  }
+  return (
+    hasShortlist && (
+      <Banner
+        icon="heart"
+        label={t('reviewer.shortlist.readyTitle')}
+        onPress={() => openRoute('shortlist')}
       />
     )
   );

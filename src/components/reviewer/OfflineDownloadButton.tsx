@@ -1,20 +1,14 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
 import { useOfflineDownload } from '@/hooks/reviewer/useOfflineDownload';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useTranslation } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 
 import { OfflineDownloadPanel } from './OfflineDownloadPanel';
-
-/** Downloads run only in the foreground, so the screen lock would interrupt them. */
-function ScreenWakeLock(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 /** `isHidden` hides the button and leaves its sheet open. */
 export function OfflineDownloadButton({ isHidden }: { isHidden: boolean }): ReactNode {

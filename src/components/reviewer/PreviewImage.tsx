@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Skeleton } from '@/components/ui';
@@ -18,6 +18,8 @@ interface PreviewImageProps
   priority?: ImagePriority;
   /** Replaces the explanation and the retry button, for an image inside a pressable. */
   fallback?: ReactNode;
+  /** Called when neither the preview nor the thumbnail can be shown. */
+  onUnavailable?: () => void;
 }
 
 function ImageLayer({ image, ...imageProps }: ImageProps & { image: CachedImage }): ReactNode {
@@ -58,25 +60,29 @@ export function PreviewImage({
   priority = 'visible',
   contentFit = 'contain',
   fallback,
+  onUnavailable,
   ...imageProps
 }: PreviewImageProps): ReactNode {
   const thumbnail = useCachedImage({ shareId, photoId, size: 'thumbnail' }, priority);
   const preview = useCachedImage({ shareId, photoId, size: 'preview' }, priority);
   const hasImage = thumbnail.uri !== undefined || preview.uri !== undefined;
+  const isUnavailable = !hasImage && preview.hasFailed;
+
+  useEffect(() => {
+    if (isUnavailable) {
+      onUnavailable?.();
+    }
+  }, [isUnavailable, onUnavailable]);
 
   if (!hasImage && !preview.hasFailed) {
     return <Skeleton radius={0} style={StyleSheet.absoluteFill} />;
   }
-  if (!hasImage && fallback) {
+  if (isUnavailable && fallback) {
     return fallback;
   }
   return (
     <>
-      <ImageLayer
-        image={thumbnail}
-        contentFit={contentFit}
-        contentPosition={imageProps.contentPosition}
-      />
+      <ImageLayer image={thumbnail} contentFit={contentFit} {...imageProps} />
       <ImageLayer testID="preview-image" image={preview} contentFit={contentFit} {...imageProps} />
       {preview.hasFailed && !fallback && (
         <PreviewFailure hasThumbnail={hasImage} onRetry={preview.retryLoad} />

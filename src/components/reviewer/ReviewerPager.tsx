@@ -17,10 +17,12 @@ import { ReviewerHeader } from './ReviewerHeader';
 import { SharedPhotoDetails } from './SharedPhotoDetails';
 import { VotingSummary } from './VotingSummary';
 
-function CardImage({
-  photoId,
-  onLoad,
-}: { photoId: string } & Pick<ImageProps, 'onLoad'>): ReactNode {
+interface CardImageProps extends Pick<ImageProps, 'onLoad'> {
+  photoId: string;
+  onUnavailable: () => void;
+}
+
+function CardImage({ photoId, ...callbacks }: CardImageProps): ReactNode {
   const { shareId } = useReviewerSession();
   const isCurrent = useReviewerState((state) => state.currentPhotoId === photoId);
   return (
@@ -28,7 +30,7 @@ function CardImage({
       shareId={shareId}
       photoId={photoId}
       priority={isCurrent ? 'visible' : 'upcoming'}
-      onLoad={onLoad}
+      {...callbacks}
     />
   );
 }
@@ -44,8 +46,8 @@ const StripImage = memo(function StripImage({ photoId }: { photoId: string }): R
   );
 });
 
-const renderImage: RenderImage = (photoId, onLoad) => (
-  <CardImage photoId={photoId} onLoad={onLoad} />
+const renderImage: RenderImage = (photoId, onLoad, onError) => (
+  <CardImage photoId={photoId} onLoad={onLoad} onUnavailable={onError} />
 );
 
 function renderThumbnail(photoId: string): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui';
 import { useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import { getJoinedReviewStatus } from '@/services/joinedReviews/reviewStatus';
 import { ForcedDarkTheme } from '@/theme';
 
 import { OverviewScreen } from './OverviewScreen';
@@ -12,7 +13,10 @@ import { ReviewerPager } from './ReviewerPager';
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function ReviewerScreen(): ReactNode {
-  const isOverviewShown = useReviewerState((state) => state.isOverviewShown);
+  // The status returns to `joined` when the host unpublishes the shortlist during the first round.
+  const isOverviewShown = useReviewerState(
+    (state) => state.isOverviewShown && getJoinedReviewStatus(state.review) !== 'joined',
+  );
   const listedRoundNumber = useReviewerState((state) => state.listedRoundNumber);
   return (
     <ForcedDarkTheme>

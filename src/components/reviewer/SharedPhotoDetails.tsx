@@ -1,18 +1,18 @@
 import type { VoteValue } from '@shortroll/contract';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SuggestionBadge } from '@/components/hints/SuggestionBadge';
 import { Badge, Touchable } from '@/components/ui';
 import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
 import { usePhotoNotes, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
 import { FIRST_ROUND_NUMBER, type ReviewerState } from '@/store/reviewerStore';
 import { SPACING } from '@/theme';
 
 import { HostHintCard, NoteExcerptCard } from './CommentCards';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const BADGE_ROW_HEIGHT = 32;
 
 function findEarlierVote(state: ReviewerState, photoId: string): VoteValue | null {
@@ -48,7 +48,7 @@ function BadgeRow({ photoId }: { photoId: string }): ReactNode {
 /** The AI suggestion and the host's hint. A later round adds the earlier vote and the last notes. */
 export function SharedPhotoDetails({ photoId }: { photoId: string }): ReactNode {
   const openRoute = useOpenReviewRoute();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const showAi = useReviewerState((state) => state.review.showAi);
   const isLaterRound = useReviewerState((state) => state.listedRoundNumber > FIRST_ROUND_NUMBER);
   const hostHint = useReviewerState((state) => state.photosById.get(photoId)?.hostHint ?? '');

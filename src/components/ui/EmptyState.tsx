@@ -1,20 +1,12 @@
 import type { ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { SPACING } from '@/theme';
 
 import { CardFanArt, type ArtTone } from './CardFanArt';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -37,7 +29,7 @@ export function EmptyState({
   children,
   contentStyle,
 }: EmptyStateProps): ReactNode {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, contentStyle]}>
       <CardFanArt

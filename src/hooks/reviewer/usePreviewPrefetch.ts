@@ -1,33 +1,39 @@
 import { useEffect } from 'react';
 
+import type { ImageKey } from '@/services/joinedReviews/previewCache';
+
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 import { useReviewerSession, useReviewerState } from './useReviewerSession';
 
-const PREFETCH_PHOTO_COUNT = 8;
+/** A thumbnail is small, and good enough to vote on when the connection drops. */
+const PREFETCH_COUNTS = { thumbnail: 60, preview: 8 };
 
-/** Downloads the photos that follow the current one, one at a time. */
-export function usePreviewPrefetch(): void {
+function useImagePrefetch(size: ImageKey['size']): void {
   const { previewCache } = useServices().joinedReviews;
   const { shareId } = useReviewerSession();
   const isOnline = useIsOnline();
   const upcomingPhotoIds = useReviewerState(({ photoIds, currentPhotoId }) => {
     const startIndex =
       currentPhotoId === null ? photoIds.length : photoIds.indexOf(currentPhotoId) + 1;
-    return photoIds.slice(startIndex, startIndex + PREFETCH_PHOTO_COUNT);
+    return photoIds.slice(startIndex, startIndex + PREFETCH_COUNTS[size]);
   });
 
   useEffect(() => {
     const controller = new AbortController();
-    async function prefetchPhotos(): Promise<void> {
-      for (const photoId of upcomingPhotoIds) {
-        await previewCache.prefetchPhoto(shareId, photoId, controller.signal);
-      }
-    }
     if (isOnline) {
-      // A photo that fails here is requested again when its card mounts.
-      prefetchPhotos().catch(() => undefined);
+      const keys = upcomingPhotoIds
+        .map((photoId) => ({ shareId, photoId, size }))
+        .filter((key) => previewCache.findLoadedUri(key) === undefined);
+      // An image that fails here is requested again when its view mounts.
+      previewCache.prefetchImages(keys, controller.signal).catch(() => undefined);
     }
     return () => controller.abort();
-  }, [previewCache, shareId, upcomingPhotoIds, isOnline]);
+  }, [previewCache, shareId, size, upcomingPhotoIds, isOnline]);
+}
+
+/** Downloads the images of the photos that follow the current one. */
+export function usePreviewPrefetch(): void {
+  useImagePrefetch('thumbnail');
+  useImagePrefetch('preview');
 }

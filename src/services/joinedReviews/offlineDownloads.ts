@@ -5,7 +5,7 @@ import { listJoinedPhotos } from '@/database/joinedPhotoRepository';
 
 import type { CoreServices } from '../core/coreServices';
 import { PreviewError } from '../previews/previewFile';
-import type { PreviewCache } from './previewCache';
+import { listImageKeys, type PreviewCache } from './previewCache';
 
 export interface OfflineDownload {
   isRunning: boolean;
@@ -72,7 +72,7 @@ export function createOfflineDownloads(
     if ((await platform.fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) {
       throw new PreviewError('out_of_space');
     }
-    await previewCache.prefetchPhoto(shareId, photoId, signal);
+    await previewCache.prefetchImages(listImageKeys(shareId, photoId), signal);
     if (!signal.aborted) {
       updateDownload(shareId, { storedCount: getDownload(shareId).storedCount + 1 });
     }

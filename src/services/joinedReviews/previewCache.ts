@@ -27,8 +27,8 @@ interface LoadOptions {
 export interface PreviewCache {
   /** Resolves to a display URI, after downloading the file if it is not on disk. */
   loadImage(key: ImageKey, options: LoadOptions): Promise<string>;
-  /** Stores the photo's thumbnail and then its preview, at the lowest priority. */
-  prefetchPhoto(shareId: string, photoId: string, signal: AbortSignal): Promise<void>;
+  /** Loads the images one at a time, at the lowest priority. Stops at the first failure. */
+  prefetchImages(keys: readonly ImageKey[], signal: AbortSignal): Promise<void>;
   /** Returns the result of an earlier `loadImage`, so that a recycled view has no empty frame. */
   findLoadedUri(key: ImageKey): string | undefined;
   deleteImage(key: ImageKey): Promise<void>;
@@ -49,7 +49,15 @@ const CACHE_DIRECTORY = 'cache/joined-reviews';
 const MAX_THUMBNAIL_DOWNLOADS = 4;
 const MAX_PREVIEW_DOWNLOADS = 3;
 
-function getFilename({ photoId, size }: Omit<ImageKey, 'shareId'>): string {
+/** Returns the thumbnail first. */
+export function listImageKeys(shareId: string, photoId: string): ImageKey[] {
+  return [
+    { shareId, photoId, size: 'thumbnail' },
+    { shareId, photoId, size: 'preview' },
+  ];
+}
+
+function getFilename({ photoId, size }: ImageKey): string {
   return `${photoId}.${size}.jpg`;
 }
 
@@ -139,9 +147,10 @@ export function createPreviewCache(
     findLoadedUri: (key) => imagesByShareId.get(key.shareId)?.uris.get(getFilePath(key)),
     listCachedShareIds: () => fileStore.listDirectory(CACHE_DIRECTORY),
 
-    async prefetchPhoto(shareId, photoId, signal) {
-      await loadImage({ shareId, photoId, size: 'thumbnail' }, { priority: 'background', signal });
-      await loadImage({ shareId, photoId, size: 'preview' }, { priority: 'background', signal });
+    async prefetchImages(keys, signal) {
+      for (const key of keys) {
+        await loadImage(key, { priority: 'background', signal });
+      }
     },
 
     async deleteImage(key) {
@@ -151,10 +160,8 @@ export function createPreviewCache(
 
     async listUncachedPhotoIds(shareId, photoIds) {
       const filenames = new Set(await fileStore.listDirectory(`${CACHE_DIRECTORY}/${shareId}`));
-      return photoIds.filter(
-        (photoId) =>
-          !filenames.has(getFilename({ photoId, size: 'thumbnail' })) ||
-          !filenames.has(getFilename({ photoId, size: 'preview' })),
+      return photoIds.filter((photoId) =>
+        listImageKeys(shareId, photoId).some((key) => !filenames.has(getFilename(key))),
       );
     },
 

@@ -14,6 +14,7 @@ import {
 import { upsertOwnVotes } from '@/database/joinedVoteRepository';
 import { requeueNoteDeletions, requeueRejectedVotes } from '@/database/reviewerOutboxRepository';
 
+import { listImageKeys } from './previewCache';
 import type { ReviewerContext } from './reviewerContext';
 import { closeReview } from './reviewMembership';
 
@@ -42,18 +43,24 @@ export async function writeReviewerPage(
   }
 }
 
-async function fetchChanges(
-  { api, database }: ReviewerContext,
-  review: JoinedReview,
+async function storePage(
+  { database, previewCache }: ReviewerContext,
+  shareId: string,
+  page: ReviewerState,
 ): Promise<void> {
+  await database.runTransaction((transaction) => writeReviewerPage(transaction, shareId, page));
+  for (const key of page.removedPhotoIds.flatMap((photoId) => listImageKeys(shareId, photoId))) {
+    await previewCache.deleteImage(key);
+  }
+}
+
+async function fetchChanges(context: ReviewerContext, review: JoinedReview): Promise<void> {
   let sinceVersion = review.stateVersion;
   let hasMore = true;
   while (hasMore) {
-    const page = await api.fetchState(review.id, sinceVersion);
+    const page = await context.api.fetchState(review.id, sinceVersion);
     if (page.version !== sinceVersion) {
-      await database.runTransaction((transaction) =>
-        writeReviewerPage(transaction, review.id, page),
-      );
+      await storePage(context, review.id, page);
     }
     sinceVersion = page.version;
     hasMore = page.hasMore;

@@ -122,7 +122,7 @@ export const reviewerMessages: Translations['reviewer'] = {
       'Die Vorschauen wurden von diesem Handy entfernt. Wird sie erneut geteilt, nutze den neuen Code oder Link.',
     missedVotes: { one: '%{count} Stimme kam zu spät', other: '%{count} Stimmen kamen zu spät' },
     missedNotes: { one: '%{count} Notiz kam zu spät', other: '%{count} Notizen kamen zu spät' },
-    missedMessage: 'Alles bleibt auf diesem Handy und wird gesendet, falls es weitergeht.',
+    missedMessage: 'Dein Stand ist gespeichert und wird gesendet, falls es weitergeht.',
   },
   empty: {
     title: 'Noch keine Fotos',

@@ -122,7 +122,7 @@ export const reviewerMessages = {
       one: '%{count} note missed the closing',
       other: '%{count} notes missed the closing',
     },
-    missedMessage: 'Everything stays on this phone and sends if the review reopens.',
+    missedMessage: 'Your work is saved, and will send if the review reopens.',
   },
   empty: { title: 'No photos yet', message: 'They appear here as soon as the host uploads them.' },
   notFound: {

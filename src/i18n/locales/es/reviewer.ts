@@ -126,7 +126,7 @@ export const reviewerMessages: Translations['reviewer'] = {
       one: '%{count} nota no llegó antes del cierre',
       other: '%{count} notas no llegaron antes del cierre',
     },
-    missedMessage: 'Todo sigue en este teléfono y se enviará si la revisión se reabre.',
+    missedMessage: 'Lo que hiciste está guardado y se enviará si la revisión se reabre.',
   },
   empty: { title: 'Aún no hay fotos', message: 'Aparecerán aquí en cuanto el anfitrión las suba.' },
   notFound: {

@@ -142,6 +142,16 @@ describe('refreshReview', () => {
     expect(await app.listNotes()).toEqual([]);
   });
 
+  it('deletes the files of a photo that the host dropped', async () => {
+    const { app, share, shareId, photoIds } = await createJoinedShare(server);
+    await app.offlineDownloads.startDownload(shareId);
+    await share.dropPhoto(photoIds[0]!);
+
+    await app.refreshReview(shareId);
+
+    expect(app.listFiles()).toHaveLength(4);
+  });
+
   it('does not count a photo that the host dropped, or its vote', async () => {
     const { app, share, shareId, photoIds } = await createJoinedShare(server);
     await app.castVote(0, 'keep');
