@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Avatar, Dialog, Notice, Row, RowGroup } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useEntitlement } from '@/hooks/pro/useEntitlement';
 import { usePendingDeletionCount } from '@/hooks/share/usePendingDeletionCount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
@@ -49,6 +50,7 @@ export function SignOutGroup(): ReactNode {
   const router = useRouter();
   const { session } = useServices();
   const account = useAccount();
+  const isPurchaser = useEntitlement()?.source === 'purchase';
   const pendingDeletionCount = usePendingDeletionCount();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const signOut = useAsyncAction(() => {
@@ -82,6 +84,7 @@ export function SignOutGroup(): ReactNode {
         onConfirm={signOut.runAction}
         onCancel={() => setIsDialogOpen(false)}
       >
+        {isPurchaser && <Notice icon="star-outline" message={t('pro.signOutNotice')} />}
         {pendingDeletionCount > 0 && (
           <Notice
             tone="warning"

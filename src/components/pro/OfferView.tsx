@@ -40,11 +40,13 @@ export function OfferView({ feature }: { feature?: ProFeature }): ReactNode {
         message={t('pro.offer.message', { phoneCount: DEFAULT_REDEEM_LIMIT })}
       />
       <PlanComparison highlightedFeature={feature} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {account
-          ? t('pro.offer.signedInFootnote', { email: account.email })
-          : t('pro.offer.signedOutFootnote')}
-      </Text>
+      {offer.notice === null && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {account
+            ? t('pro.offer.signedInFootnote', { email: account.email })
+            : t('pro.offer.signedOutFootnote')}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { PRO_FEATURES, type ProFeature } from '@/hooks/pro/useOpenPro';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
 import { createThemedStyles, SPACING } from '@/theme';
 
@@ -59,6 +60,8 @@ export function PlanComparison({
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  // On a small phone these rows would push the Pro features off the screen.
+  const freeFeatures = useIsCompactWindow() ? [] : FREE_FEATURES;
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
@@ -78,7 +81,7 @@ export function PlanComparison({
           </Text>
         </View>
       </View>
-      {FREE_FEATURES.map((feature) => (
+      {freeFeatures.map((feature) => (
         <FeatureRow key={feature} name={t(`pro.plans.${feature}`)} isFree />
       ))}
       {PRO_FEATURES.map((feature) => (

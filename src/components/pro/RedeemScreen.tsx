@@ -1,9 +1,19 @@
+import { ACCESS_CODE_LENGTH } from '@shortroll/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '@/api/apiError';
 import { StepHeading } from '@/components/account/StepHeading';
-import { Button, Notice, Screen, Text, TextField, TextLink, TopBar } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+  TextLink,
+  TopBar,
+} from '@/components/ui';
 import { useRedeemForm } from '@/hooks/pro/useRedeemForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage, useTranslation } from '@/i18n';
@@ -54,7 +64,7 @@ export function RedeemScreen(): ReactNode {
       />
       <TextField
         label={t('pro.accessCode')}
-        placeholder="XXXX-XXXX-XXXX-XXXX"
+        placeholder={t('pro.redeem.placeholder', { length: ACCESS_CODE_LENGTH })}
         value={form.text}
         errorMessage={form.fieldErrorMessage}
         autoCapitalize="characters"
@@ -65,12 +75,21 @@ export function RedeemScreen(): ReactNode {
         onChangeText={form.changeText}
         onSubmitEditing={form.submitForm}
         trailing={
-          <TextLink
-            label={t('pro.redeem.paste')}
-            color="text"
-            onPress={form.pasteCode}
-            style={styles.pasteButton}
-          />
+          form.text === '' ? (
+            <TextLink
+              label={t('pro.redeem.paste')}
+              color="text"
+              onPress={form.pasteCode}
+              style={styles.pasteButton}
+            />
+          ) : (
+            <IconButton
+              icon="close-circle"
+              label={t('pro.redeem.clear')}
+              color="textSecondary"
+              onPress={() => form.changeText('')}
+            />
+          )
         }
       />
       <Text variant="small" color="textSecondary">

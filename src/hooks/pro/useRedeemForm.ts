@@ -1,6 +1,7 @@
 import { formatAccessCode, parseAccessCode } from '@shortroll/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '@/api/apiError';
 import { useTranslation } from '@/i18n';
@@ -60,6 +61,7 @@ export function useRedeemForm(): RedeemForm {
     const code = parseAccessCode(text);
     setIsMalformed(code === null);
     if (code !== null) {
+      Keyboard.dismiss();
       void redemption.runAction(code);
     }
   }

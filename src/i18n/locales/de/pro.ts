@@ -15,7 +15,7 @@ export const proMessages: Translations['pro'] = {
   },
   features: {
     cloudAi: {
-      name: 'KI-Prüfung in der Cloud',
+      name: 'Cloud-KI-Prüfung',
       summary: 'Geschlossene Augen, bestes Bild',
       location: 'Im Projekt unter KI-Prüfung',
       lockedTitle: 'Finde das beste Bild',
@@ -24,7 +24,7 @@ export const proMessages: Translations['pro'] = {
       continue: 'Weiter zur KI-Prüfung',
     },
     export: {
-      name: 'Export als Album, CSV, ZIP',
+      name: 'Album, CSV und ZIP',
       summary: 'Deine Auswahl in voller Qualität',
       location: 'Im Projekt unter Export',
       lockedTitle: 'Nimm deine Auswahl mit',
@@ -61,8 +61,7 @@ export const proMessages: Translations['pro'] = {
       purchase: 'Kauf läuft …',
       restore: 'Kauf wird gesucht …',
     },
-    signedOutFootnote:
-      'Kein Abo. Du meldest dich zuerst an, damit Pro auch auf deinem nächsten Handy da ist.',
+    signedOutFootnote: 'Kein Abo. Zum Kauf meldest du dich kurz per E-Mail an.',
     signedInFootnote: 'Kein Abo. Pro wird mit %{email} verknüpft.',
   },
   notices: {
@@ -126,6 +125,8 @@ export const proMessages: Translations['pro'] = {
     label: 'Code einlösen',
     title: 'Zugangscode einlösen',
     message: 'Schalte Pro auf diesem Handy frei. Du brauchst kein Konto.',
+    placeholder: '%{length} Zeichen',
+    clear: 'Code löschen',
     paste: 'Einfügen',
     pasteHint: 'Du kannst die ganze Nachricht einfügen. Wir finden den Code.',
     nothingToPaste: 'Kein Zugangscode in der Zwischenablage. Kopiere ihn zuerst.',

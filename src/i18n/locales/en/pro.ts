@@ -58,8 +58,7 @@ export const proMessages = {
       purchase: 'Completing purchase…',
       restore: 'Looking for your purchase…',
     },
-    signedOutFootnote:
-      'No subscription. You’ll sign in first, so that Pro follows you to your next phone.',
+    signedOutFootnote: 'No subscription. Buying needs a quick sign-in by email.',
     signedInFootnote: 'No subscription. Pro is added to %{email}.',
   },
   notices: {
@@ -89,7 +88,7 @@ export const proMessages = {
     },
     nothingToRestore: {
       title: 'Nothing to restore',
-      message: 'Use the store account or email you bought with.',
+      message: 'Bought Pro before? Use the same store account or email as you did then.',
     },
   },
   success: {
@@ -109,7 +108,7 @@ export const proMessages = {
       one: '%{remainingCount} of %{count} use left',
       other: '%{remainingCount} of %{count} uses left',
     },
-    codeExplanation: 'Each use unlocks Pro on one more phone for good. They don’t need an account.',
+    codeExplanation: 'Each use unlocks Pro on one more phone, with no account needed.',
     codeUsedUp: 'This code can’t unlock more phones. Everyone who redeemed it keeps Pro.',
     offline: 'You’re offline. Pro still works, but the uses left may be out of date.',
     shareCode: 'Share my access code',
@@ -120,6 +119,8 @@ export const proMessages = {
     label: 'Redeem code',
     title: 'Redeem an access code',
     message: 'Unlock Pro on this phone with a code that someone shared. You don’t need an account.',
+    placeholder: '%{length} characters',
+    clear: 'Clear code',
     paste: 'Paste',
     pasteHint: 'You can paste the whole message. We’ll find the code.',
     nothingToPaste: 'No access code on the clipboard. Copy it first.',

@@ -60,8 +60,7 @@ export const proMessages: Translations['pro'] = {
       purchase: 'Completando la compra…',
       restore: 'Buscando tu compra…',
     },
-    signedOutFootnote:
-      'Sin suscripción. Primero iniciarás sesión, para que Pro te acompañe a tu próximo teléfono.',
+    signedOutFootnote: 'Sin suscripción. Para comprar, inicia sesión con tu correo.',
     signedInFootnote: 'Sin suscripción. Pro se añade a %{email}.',
   },
   notices: {
@@ -127,6 +126,8 @@ export const proMessages: Translations['pro'] = {
     title: 'Canjea un código de acceso',
     message:
       'Desbloquea Pro en este teléfono con un código que te hayan compartido. No necesitas una cuenta.',
+    placeholder: '%{length} caracteres',
+    clear: 'Borrar código',
     paste: 'Pegar',
     pasteHint: 'Puedes pegar el mensaje completo. Encontraremos el código.',
     nothingToPaste: 'No hay ningún código en el portapapeles. Cópialo primero.',

@@ -59,7 +59,7 @@ export const proMessages: Translations['pro'] = {
       purchase: '구매 진행 중…',
       restore: '구매 내역 확인 중…',
     },
-    signedOutFootnote: '구독이 아니에요. 휴대폰을 바꿔도 Pro를 쓸 수 있도록 먼저 로그인해요.',
+    signedOutFootnote: '구독이 아니에요. 구매하려면 이메일로 로그인해요.',
     signedInFootnote: '구독이 아니에요. Pro는 %{email} 계정에 추가돼요.',
   },
   notices: {
@@ -120,6 +120,8 @@ export const proMessages: Translations['pro'] = {
     label: '코드 입력',
     title: '이용 코드 입력',
     message: '공유받은 코드로 이 휴대폰에서 Pro를 열어요. 계정은 필요 없어요.',
+    placeholder: '영문·숫자 %{length}자',
+    clear: '코드 지우기',
     paste: '붙여넣기',
     pasteHint: '메시지 전체를 붙여넣어도 코드를 찾아 드려요.',
     nothingToPaste: '클립보드에 이용 코드가 없어요. 먼저 복사하세요.',
