@@ -1,4 +1,4 @@
-import type { SqlTransaction } from './database';
+import type { SqlReader, SqlTransaction } from './database';
 import type { AnalysisScope, AnalysisSource } from './photoAnalysisRepository';
 
 export interface ResumedRun {
@@ -16,6 +16,17 @@ export async function insertAnalysisRun(
     'INSERT INTO analysis_runs (project_id, source) VALUES (?, ?) ON CONFLICT DO NOTHING',
     [projectId, source],
   );
+}
+
+export async function listRunProjectIds(
+  reader: SqlReader,
+  source: AnalysisSource,
+): Promise<string[]> {
+  const rows = await reader.queryRows<{ projectId: string }>(
+    'SELECT project_id AS projectId FROM analysis_runs WHERE source = ?',
+    [source],
+  );
+  return rows.map((row) => row.projectId);
 }
 
 export async function recordRunProgress(

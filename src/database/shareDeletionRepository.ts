@@ -12,6 +12,14 @@ export async function listShareDeletions(
   return rows.map((row) => row.shareId);
 }
 
+/** Returns true when the phone knows of a share that the server may still have. */
+export async function hasUndeletedShares(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.queryRows(
+    'SELECT id FROM shares UNION ALL SELECT share_id FROM share_deletions LIMIT 1',
+  );
+  return rows.length > 0;
+}
+
 /** For a share that the server no longer has: removes it and its queued deletion. */
 export async function purgeShare(transaction: SqlTransaction, shareId: string): Promise<void> {
   await transaction.runStatement('DELETE FROM shares WHERE id = ?', [shareId]);

@@ -38,15 +38,16 @@ export async function createServices(
   const session = await createSessionService(core);
   const sharing = createSharingService(core, session);
   const pro = await createProService(core, session);
+  const cloudAnalysis = createCloudAnalysisService(core, session, pro);
   return {
     ...core,
     session,
     sharing,
     pro,
-    projects: createProjectService(core, sharing),
+    cloudAnalysis,
+    projects: createProjectService(core, sharing, cloudAnalysis),
     joinedReviews: createJoinedReviewService(core),
-    deviceAnalysis: await createDeviceAnalysisService(core),
-    cloudAnalysis: await createCloudAnalysisService(core, session, pro),
+    deviceAnalysis: createDeviceAnalysisService(core),
     exporter: await createExportService(core),
   };
 }

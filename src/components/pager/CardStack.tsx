@@ -1,12 +1,19 @@
-import { useDeferredValue, useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Decision } from '@/database/photoRepository';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-import type { Size, SwipeDecision } from './pagerGeometry';
+import { NO_ZOOM, type Size, type SwipeDecision } from './pagerGeometry';
 import { PhotoAccessibilityTarget } from './PhotoAccessibilityTarget';
 import { PhotoCard, type RenderImage } from './PhotoCard';
 import { useCardDecisions } from './useCardDecisions';
@@ -54,8 +61,10 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
   });
   useImperativeHandle(ref, () => ({ decideCurrentCard }), [decideCurrentCard]);
 
-  const { zoom, isZoomActive, isZoomed, cardSize, gestures } = useZoomGestures({
-    photoId: currentPhotoId,
+  const zoom = useSharedValue(NO_ZOOM);
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, currentPhotoId]);
+  const { isZoomActive, isZoomed, cardSize, gestures } = useZoomGestures({
+    zoom,
     viewport,
     onSingleTap: onToggleFullScreen,
   });

@@ -23,7 +23,7 @@ import { DOUBLE_TAP_SCALE } from './useZoomGestures';
 const MAX_TILT_DEGREES = 16;
 
 /** expo-image decodes at its layout size, so a zoomed image is laid out larger and scaled back. */
-const HIGH_RESOLUTION_FRAME: ViewStyle = {
+export const HIGH_RESOLUTION_FRAME: ViewStyle = {
   width: `${DOUBLE_TAP_SCALE * 100}%`,
   height: `${DOUBLE_TAP_SCALE * 100}%`,
   transformOrigin: 'left top',

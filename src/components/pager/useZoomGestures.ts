@@ -21,15 +21,14 @@ const MIN_RETAINED_SCALE = 1.1;
 const ZOOM_TIMING = { duration: 200 };
 
 interface ZoomOptions {
-  /** A change resets the zoom. */
-  photoId: string | undefined;
+  /** Views that share this value zoom together. */
+  zoom: SharedValue<Zoom>;
   viewport: Size;
   /** Needs a stable identity. */
   onSingleTap: () => void;
 }
 
 interface ZoomGestures {
-  zoom: SharedValue<Zoom>;
   isZoomActive: DerivedValue<boolean>;
   /** The value of `isZoomActive` for React. */
   isZoomed: boolean;
@@ -38,8 +37,7 @@ interface ZoomGestures {
   gestures: Record<'pinch' | 'pan' | 'doubleTap' | 'singleTap', GestureType>;
 }
 
-export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions): ZoomGestures {
-  const zoom = useSharedValue(NO_ZOOM);
+export function useZoomGestures({ zoom, viewport, onSingleTap }: ZoomOptions): ZoomGestures {
   const cardSize = useSharedValue<Size | null>(null);
   const isZoomActive = useDerivedValue(() => zoom.get().scale > 1);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -58,7 +56,6 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
     [cardSize, viewport],
   );
 
-  useEffect(() => zoom.set(NO_ZOOM), [zoom, photoId]);
   useEffect(() => scheduleOnUI(() => zoom.set(limitZoom(zoom.get()))), [zoom, limitZoom]);
 
   const gestures = useMemo(() => {
@@ -108,5 +105,5 @@ export function useZoomGestures({ photoId, viewport, onSingleTap }: ZoomOptions)
     return { pinch, pan, doubleTap, singleTap };
   }, [zoom, cardSize, viewport, limitZoom, onSingleTap]);
 
-  return { zoom, isZoomActive, isZoomed, cardSize, gestures };
+  return { isZoomActive, isZoomed, cardSize, gestures };
 }

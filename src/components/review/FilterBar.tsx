@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui';
+import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { useReviewSession, useReviewState } from '@/hooks/review/useReviewSession';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -14,6 +15,8 @@ import { ScrollEdgeFade } from './ScrollEdgeFade';
 
 /** Leaves part of the previous chip visible before the selected one. */
 const SELECTED_CHIP_INSET = 120;
+/** Leaves room for the Compare chip. */
+const SIMILAR_CHIP_INSET = 32;
 const FADE_WIDTH = 28;
 
 function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
@@ -32,6 +35,22 @@ function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
   );
 }
 
+function CompareChip(): ReactNode {
+  const { t } = useTranslation();
+  const openRoute = useOpenProjectRoute();
+  const hasGroups = useProjectState((state) => state.filterCounts.similar > 0);
+  return (
+    hasGroups && (
+      <Chip
+        label={t('hints.actions.compare')}
+        icon="copy-outline"
+        trailingIcon="chevron-forward"
+        onPress={() => openRoute('compare')}
+      />
+    )
+  );
+}
+
 export const FilterBar = memo(function FilterBar(): ReactNode {
   const { t } = useTranslation();
   const selectedFilter = useReviewState((state) => state.filter);
@@ -40,7 +59,8 @@ export const FilterBar = memo(function FilterBar(): ReactNode {
   const chipOffsetsRef = useRef<Partial<Record<PhotoFilter, number>>>({});
 
   const scrollToChip = useStableCallback((filter: PhotoFilter, animated: boolean) => {
-    const x = Math.max((chipOffsetsRef.current[filter] ?? 0) - SELECTED_CHIP_INSET, 0);
+    const inset = filter === 'similar' ? SIMILAR_CHIP_INSET : SELECTED_CHIP_INSET;
+    const x = Math.max((chipOffsetsRef.current[filter] ?? 0) - inset, 0);
     scrollViewRef.current?.scrollTo({ x, animated });
   });
 
@@ -65,14 +85,20 @@ export const FilterBar = memo(function FilterBar(): ReactNode {
         role="radiogroup"
         aria-label={t('review.filterLabel')}
         showsHorizontalScrollIndicator={false}
+        // The scroll range grows only after the Compare chip has been laid out.
+        onContentSizeChange={() =>
+          selectedFilter === 'similar' && scrollToChip('similar', !isMotionReduced)
+        }
         contentContainerStyle={styles.chips}
       >
         {PHOTO_FILTERS.map((filter) => (
           <View
             key={filter}
             onLayout={(event) => handleChipLayout(filter, event.nativeEvent.layout.x)}
+            style={styles.chipGroup}
           >
             <FilterChip filter={filter} />
+            {filter === 'similar' && filter === selectedFilter && <CompareChip />}
           </View>
         ))}
       </ScrollView>
@@ -82,6 +108,7 @@ export const FilterBar = memo(function FilterBar(): ReactNode {
 });
 
 const styles = StyleSheet.create({
+  chipGroup: { flexDirection: 'row', gap: SPACING.sm },
   chips: {
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,

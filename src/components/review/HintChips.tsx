@@ -11,6 +11,10 @@ import { DetailChipButton } from './DetailChipButton';
 export function HintChips({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const openRoute = useOpenProjectRoute();
+  if (photo.notCheckedCause) {
+    const cause = t(`hints.notChecked.causes.${photo.notCheckedCause}`);
+    return <Badge label={t('hints.notChecked.chip', { cause })} icon="eye-off-outline" />;
+  }
   if (photo.hint === null) {
     return null;
   }

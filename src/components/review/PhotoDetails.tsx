@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PhotoSuggestion } from '@/components/hints/PhotoSuggestion';
 import { Badge } from '@/components/ui';
 import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { usePhoto } from '@/hooks/useProjectStore';
@@ -22,6 +23,7 @@ export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
 
   return (
     <View style={styles.details}>
+      {photo.hint && <PhotoSuggestion hint={photo.hint} />}
       <View style={styles.hintArea}>
         <ScrollView
           horizontal

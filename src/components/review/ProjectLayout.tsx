@@ -2,6 +2,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useRunSummaryToast } from '@/hooks/hints/useRunSummaryToast';
 import { useProjectStoreLoader } from '@/hooks/review/useProjectStoreLoader';
 import { ReviewSessionContext } from '@/hooks/review/useReviewSession';
 import { useSharePolling } from '@/hooks/share/useSharePolling';
@@ -31,6 +32,7 @@ function ProjectStack({ store }: { store: ProjectStore }): ReactNode {
 function ProjectLoader({ projectId }: { projectId: string }): ReactNode {
   const state = useProjectStoreLoader(projectId);
   useSharePolling(projectId);
+  useRunSummaryToast(projectId);
 
   return state.status === 'loaded' && state.data ? (
     <ProjectStack store={state.data} />

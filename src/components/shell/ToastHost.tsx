@@ -15,6 +15,7 @@ import { COLORS, ColorSchemeContext, FLOATING_SHADOW, RADII, SPACING } from '@/t
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
+const MAX_SHORT_MESSAGE_LENGTH = 40;
 
 /** Keeps a toast clear of an open sheet, the tab bar and the screen's footer. */
 function useToastPosition(): { top: number } | { bottom: number } {
@@ -44,8 +45,11 @@ export function ToastHost(): ReactNode {
     if (!toast) {
       return;
     }
+    const isLongMessage = toast.message.length > MAX_SHORT_MESSAGE_LENGTH;
     const durationMs =
-      toast.onUndo || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+      isLongMessage || toast.onUndo || toast.tone === 'danger'
+        ? LONG_DURATION_MS
+        : SHORT_DURATION_MS;
     const timeoutId = setTimeout(() => overlayStore.setState({ toast: null }), durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast, overlayStore]);

@@ -32,4 +32,13 @@ CREATE TABLE analysis_runs (
   resume_count INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (project_id, source)
 ) STRICT, WITHOUT ROWID;
+
+-- The unfinished parts of a cloud analysis. Each is one run on the server, with the same id.
+CREATE TABLE cloud_batches (
+  id TEXT PRIMARY KEY,
+  -- NULL after a stop or the project's deletion, until the server has cancelled the run.
+  project_id TEXT REFERENCES projects (id) ON DELETE SET NULL,
+  photo_ids TEXT NOT NULL,
+  is_submitted INTEGER NOT NULL DEFAULT 0
+) STRICT;
 `;

@@ -1,48 +1,46 @@
 import { ANALYSIS_LONG_EDGE, measurePhotoOnDevice, type FaceModel } from '@shortroll/analysis';
 import { Mutex } from 'async-mutex';
 
-import type { AnalysisOutcome, NotCheckedCause } from '@/database/photoAnalysisRepository';
+import type { AnalysisOutcome } from '@/database/photoAnalysisRepository';
 import type { DeviceStatusStore } from '@/store/deviceStatusStore';
 
 import type { CoreServices } from '../core/coreServices';
-import { assertNotAborted } from '../hints/runTracker';
-import { diagnoseAsset, type AssetProblem } from '../review/assetDiagnosis';
+import { rejectOnAbort } from '../hints/abortableWaits';
+import { CAUSE_BY_ASSET_PROBLEM } from '../hints/notCheckedCauses';
+import { diagnoseAsset } from '../review/assetDiagnosis';
 
 /** Rejects on abort, and when the cause is not the asset: no library access, or no face model. */
-export type AnalyzeAsset = (assetId: string, signal: AbortSignal) => Promise<AnalysisOutcome>;
+type AnalyzeAsset = (assetId: string, signal: AbortSignal) => Promise<AnalysisOutcome>;
 
 const ASSET_TIMEOUT_MS = 20_000;
 
-const CAUSE_BY_PROBLEM: Record<Exclude<AssetProblem, 'noAccess'>, NotCheckedCause> = {
-  missing: 'missing',
-  notAllowed: 'not_allowed',
-  inCloud: 'in_cloud',
-  unreadable: 'unreadable',
-};
-
-/** Runs only in the foreground, because a suspended decode has not stalled. Returns its cancel function. */
-function startForegroundTimeout(
+/** The timer runs only in the foreground, because a suspended decode has not stalled. */
+function applyTimeout(
+  measurement: Promise<AnalysisOutcome>,
   deviceStatus: DeviceStatusStore,
-  onTimeout: () => void,
-): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function restartTimer(): void {
-    clearTimeout(timer);
-    if (deviceStatus.getState().isForeground) {
-      timer = setTimeout(onTimeout, ASSET_TIMEOUT_MS);
+): Promise<AnalysisOutcome> {
+  return new Promise((resolve, reject) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function restartTimer(): void {
+      clearTimeout(timer);
+      if (deviceStatus.getState().isForeground) {
+        timer = setTimeout(() => resolve({ notCheckedCause: 'timeout' }), ASSET_TIMEOUT_MS);
+      }
     }
-  }
-  const unsubscribe = deviceStatus.subscribe(restartTimer);
-  restartTimer();
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+
+    const unsubscribe = deviceStatus.subscribe(restartTimer);
+    restartTimer();
+    void measurement.then(resolve, reject).finally(() => {
+      unsubscribe();
+      clearTimeout(timer);
+    });
+  });
 }
 
 export function createAssetAnalyzer({ platform, deviceStatus }: CoreServices): AnalyzeAsset {
   const { photoLibrary, imageProcessor, modelRunner } = platform;
-  // Runs of several projects take turns, so that one decoded image is in memory.
+  // Serialises the runs of several projects, which bounds the decoded images in memory.
   const mutex = new Mutex();
   let loadedFaceModel: FaceModel | undefined;
 
@@ -51,9 +49,10 @@ export function createAssetAnalyzer({ platform, deviceStatus }: CoreServices): A
     if (problem === 'noAccess') {
       throw new Error(`Cannot read assetId ${assetId} without the photo library permission`);
     }
-    return { notCheckedCause: CAUSE_BY_PROBLEM[problem] };
+    return { notCheckedCause: CAUSE_BY_ASSET_PROBLEM[problem] };
   }
 
+  /** A native decode cannot be cancelled, so this also releases an image that arrives too late. */
   async function measureAsset(assetId: string, faceModel: FaceModel): Promise<AnalysisOutcome> {
     // Decoding an iCloud original would download it.
     const availability = await photoLibrary.getAvailability(assetId);
@@ -68,36 +67,12 @@ export function createAssetAnalyzer({ platform, deviceStatus }: CoreServices): A
     }
   }
 
-  /** A native decode cannot be cancelled, so `measurement` goes on and releases its own image. */
-  function waitForOutcome(
-    measurement: Promise<AnalysisOutcome>,
-    signal: AbortSignal,
-  ): Promise<AnalysisOutcome> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = startForegroundTimeout(deviceStatus, () => {
-        stopWaiting();
-        resolve({ notCheckedCause: 'timeout' });
-      });
-      function handleAbort(): void {
-        stopWaiting();
-        reject(new Error('The measurement was aborted'));
-      }
-      function stopWaiting(): void {
-        cancelTimeout();
-        signal.removeEventListener('abort', handleAbort);
-      }
-      signal.addEventListener('abort', handleAbort);
-      measurement.finally(stopWaiting).then(resolve, reject);
-    });
-  }
-
   return (assetId, signal) =>
     mutex.runExclusive(async () => {
       loadedFaceModel ??= await modelRunner.loadFaceModel();
-      assertNotAborted(signal);
       const measurement = measureAsset(assetId, loadedFaceModel).catch(() =>
         diagnoseFailure(assetId),
       );
-      return waitForOutcome(measurement, signal);
+      return applyTimeout(rejectOnAbort(measurement, signal), deviceStatus);
     });
 }

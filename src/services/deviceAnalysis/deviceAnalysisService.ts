@@ -13,6 +13,7 @@ import {
 } from '@/database/photoAnalysisRepository';
 
 import type { CoreServices } from '../core/coreServices';
+import { waitForDelay } from '../hints/abortableWaits';
 import { createHintService, saveAnalyses, type RunSummary } from '../hints/hintService';
 import { createRemainingTimeEstimator } from '../hints/remainingTime';
 import { createRunTracker, type RunContext, type RunStore } from '../hints/runTracker';
@@ -37,11 +38,6 @@ const MAX_RESUME_COUNT = 2;
 
 function getScope(projectId: string): AnalysisScope {
   return { projectId, source: 'device' };
-}
-
-/** Lets touch events and rendering run between two photos. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 export function createDeviceAnalysisService(core: CoreServices): DeviceAnalysisService {
@@ -77,7 +73,8 @@ export function createDeviceAnalysisService(core: CoreServices): DeviceAnalysisS
         totalCount,
         remainingMs: estimateRemainingTime(remainingCount),
       });
-      await yieldToEventLoop();
+      // Yields to the event loop, so that input and rendering run between two photos.
+      await waitForDelay(0, signal);
       await saveAnalysis(projectId, { photoId: id, ...(await analyzeAsset(assetId, signal)) });
       if ((index + 1) % PHOTOS_PER_HINT_UPDATE === 0) {
         await hints.updateHints(projectId);

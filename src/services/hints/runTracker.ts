@@ -36,11 +36,12 @@ export interface RunTracker {
   stopRun(projectId: string, cleanUp?: () => Promise<void>): Promise<void>;
 }
 
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('The analysis run was aborted');
+/** Returns the processed share of the photos, or null unless the run is `running`. */
+export function getRunFraction(run: RunState | undefined): number | null {
+  if (run?.status !== 'running') {
+    return null;
   }
+  return run.progress ? run.progress.processedCount / run.progress.totalCount : 0;
 }
 
 export function createRunTracker(): RunTracker {
@@ -53,8 +54,12 @@ export function createRunTracker(): RunTracker {
     signal: AbortSignal,
     executeRun: (context: RunContext) => Promise<RunSummary>,
   ): Promise<void> {
-    const reportProgress = (progress: RunProgress | null): void =>
-      store.setState({ [projectId]: { status: 'running', progress } });
+    function reportProgress(progress: RunProgress | null): void {
+      if (!signal.aborted) {
+        store.setState({ [projectId]: { status: 'running', progress } });
+      }
+    }
+
     reportProgress(null);
     const finalState = await executeRun({ projectId, signal, reportProgress }).then(
       (summary): RunState => ({ status: 'finished', summary }),

@@ -11,6 +11,7 @@ import {
 } from '@/database/projectRepository';
 import type { LibraryAsset } from '@/platform';
 
+import type { CloudAnalysisService } from '../cloudAnalysis/cloudAnalysisService';
 import type { CoreServices } from '../core/coreServices';
 import type { SharingService } from '../sharing/sharingService';
 import { assignPhotoOrder } from './photoOrder';
@@ -39,6 +40,7 @@ function assertCountInRange(name: string, count: number): void {
 export function createProjectService(
   { platform, database, projectStores, getTime }: CoreServices,
   sharing: SharingService,
+  cloudAnalysis: CloudAnalysisService,
 ): ProjectService {
   async function insertAssets(
     transaction: SqlTransaction,
@@ -112,6 +114,7 @@ export function createProjectService(
       await database.runTransaction((transaction) => deleteProjectRow(transaction, projectId));
       projectStores.evictStore(projectId);
       sharing.handleProjectDeleted(projectId);
+      cloudAnalysis.handleProjectDeleted(projectId);
     },
   };
 }

@@ -1,0 +1,1 @@
+export { AiReviewScreen as default } from '@/components/aiReview/AiReviewScreen';
