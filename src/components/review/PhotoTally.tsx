@@ -1,12 +1,30 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { TallyPill } from '@/components/photo/TallyPill';
+import { PhotoVotesSheet } from '@/components/results/PhotoVotesSheet';
 import type { Photo } from '@/database/photoRepository';
+import { useTranslation } from '@/i18n';
+import { countVotes } from '@/services/results/classification';
+
+import { DetailChipButton } from './DetailChipButton';
 
 export function PhotoTally({ photo }: { photo: Photo }): ReactNode {
-  const { keepVoteCount, skipVoteCount } = photo;
-  if (keepVoteCount + skipVoteCount === 0) {
+  const { t } = useTranslation();
+  const [sheetPhotoId, setSheetPhotoId] = useState<string | null>(null);
+  const counts = { keepCount: photo.keepVoteCount, skipCount: photo.skipVoteCount };
+  if (countVotes(photo) === 0 && sheetPhotoId === null) {
     return null;
   }
-  return <TallyPill keepCount={keepVoteCount} skipCount={skipVoteCount} background="fill" />;
+
+  return (
+    <>
+      <DetailChipButton
+        label={`${t('review.tally', counts)}, ${t('results.votes.open')}`}
+        onPress={() => setSheetPhotoId(photo.id)}
+      >
+        <TallyPill {...counts} background="fill" />
+      </DetailChipButton>
+      <PhotoVotesSheet photoId={sheetPhotoId} onClose={() => setSheetPhotoId(null)} />
+    </>
+  );
 }

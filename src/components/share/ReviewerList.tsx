@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Button, Icon, ProgressBar, Row, RowGroup, Sheet, Text } from '@/components/ui';
+import { Button, Icon, Row, RowGroup, Sheet, Text } from '@/components/ui';
 import type { ReviewerProgress } from '@/database/reviewerRepository';
 import type { Share } from '@/database/shareRepository';
 import { useShareAction } from '@/hooks/share/useShareAction';
@@ -10,43 +9,13 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import type { ShareOverview } from '@/services/sharing/shareOverview';
 
-const COLLAPSED_ROW_COUNT = 6;
+import { ReviewerRow } from './ReviewerRow';
 
-interface ReviewerRowProps {
-  reviewer: ReviewerProgress;
-  photoCount: number;
-  isLoading?: boolean;
-  onPress?: () => void;
-}
+const COLLAPSED_ROW_COUNT = 6;
 
 interface ReviewerListProps {
   share: Share;
   overview: ShareOverview;
-}
-
-function ReviewerRow({ reviewer, photoCount, ...rowProps }: ReviewerRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { displayName, voteCount, isFinished } = reviewer;
-  const progressKey = isFinished ? 'share.reviewers.finished' : 'share.reviewers.progress';
-  const description = t(progressKey, { voteCount, photoCount });
-
-  return (
-    <Row
-      leading={<Avatar name={displayName} />}
-      label={displayName}
-      description={description}
-      trailing={
-        isFinished ? (
-          <Icon name="checkmark-circle" color="keepText" />
-        ) : (
-          <View aria-hidden style={styles.progress}>
-            <ProgressBar label={description} fraction={voteCount / photoCount} color="text" />
-          </View>
-        )
-      }
-      {...rowProps}
-    />
-  );
 }
 
 export function ReviewerList({ share, overview }: ReviewerListProps): ReactNode {
@@ -130,5 +99,3 @@ export function ReviewerList({ share, overview }: ReviewerListProps): ReactNode 
     </>
   );
 }
-
-const styles = StyleSheet.create({ progress: { width: 64 } });

@@ -1,14 +1,13 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import type { Decision } from '@/database/photoRepository';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useOverlayStore } from '@/hooks/useOverlayStore';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useTranslation } from '@/i18n';
 
 import { useDecisionActions } from './useDecisionActions';
+import { useUndoToastDismissal } from './useUndoToastDismissal';
 
 export interface GridSelection {
   /** Null outside selection mode. */
@@ -20,17 +19,6 @@ export interface GridSelection {
   setPhotosSelected: (photoIds: readonly string[], isSelected: boolean) => void;
   /** Decides the selected, listed photos as one undo step, and ends the selection. */
   decideSelection: (decision: Decision) => Promise<void>;
-}
-
-/** An Undo toast that outlived the grid would revert a decision made on another screen. */
-function useUndoToastDismissal(): void {
-  const overlayStore = useOverlayStore();
-  useFocusEffect(
-    useCallback(
-      () => () => overlayStore.setState(({ toast }) => ({ toast: toast?.onUndo ? null : toast })),
-      [overlayStore],
-    ),
-  );
 }
 
 export function useGridSelection(listedPhotoIds: readonly string[]): GridSelection {

@@ -4,7 +4,19 @@ import { useCallback } from 'react';
 import { useProjectState } from '@/hooks/useProjectStore';
 
 export type ProjectRoute =
-  'add-photos' | 'ai-review' | 'compare' | 'export' | 'grid' | 'notes' | 'results' | 'share';
+  | 'add-photos'
+  | 'ai-review'
+  | 'compare'
+  | 'export'
+  | 'grid'
+  | 'notes'
+  | 'results'
+  | 'results/draft'
+  | 'results/grid'
+  | 'results/pager'
+  | 'results/shortlist'
+  | 'share'
+  | 'share/add-photos';
 
 type OpenProjectRoute = (route: ProjectRoute, params?: Record<string, string>) => void;
 

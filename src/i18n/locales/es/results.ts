@@ -1,3 +1,204 @@
 import type { Translations } from '../../messageTypes';
 
-export const resultsMessages: Translations['results'] = {};
+export const resultsMessages: Translations['results'] = {
+  title: 'Resultados',
+  backToResults: 'Volver a los resultados',
+  summary: {
+    kept: { one: 'conservada', other: 'conservadas' },
+    keptOfTarget: 'de %{targetCount} conservadas',
+    room: { one: 'Cabe %{count} más', other: 'Caben %{count} más' },
+    excess: { one: 'Sobra %{count}', other: 'Sobran %{count}' },
+    onTarget: 'Justo el objetivo',
+    finished: 'Listos: %{finishedCount} de %{reviewerCount}',
+  },
+  target: {
+    set: 'Fijar un objetivo',
+    edit: 'Cambiar el objetivo',
+    title: '¿Cuántas fotos?',
+    message: {
+      one: 'Elige el tamaño de tu selección. Este proyecto tiene %{count} foto.',
+      other: 'Elige el tamaño de tu selección. Este proyecto tiene %{count} fotos.',
+    },
+    label: 'Objetivo',
+    invalid: 'Escribe un número del 1 al %{limit}.',
+    remove: 'Quitar el objetivo',
+    continue: 'Continuar',
+  },
+  notShared: {
+    title: 'Aún sin compartir',
+    message: 'Invita a otros a votar o crea un borrador por tu cuenta con las pistas de la IA.',
+    action: 'Compartir este proyecto',
+  },
+  noVotes: {
+    title: 'Aún no hay votos',
+    message: 'Los votos aparecen aquí en segundos, ordenados en favoritas y reñidas.',
+    action: 'Invitar a personas',
+  },
+  closed: {
+    title: 'Esta revisión está cerrada',
+    message: 'Nadie votó. Reábrela o crea un borrador por tu cuenta.',
+    notice: 'Los votos se quedan aquí. Reábrela para volver a preguntar o publicar.',
+    action: 'Ir a Compartir',
+  },
+  offline: 'Sin conexión. Los votos nuevos llegarán cuando te conectes.',
+  sections: {
+    favorites: {
+      title: 'Favoritas',
+      description: 'Al menos dos tercios votaron por conservarlas.',
+      empty: 'Aún no hay favoritas claras.',
+    },
+    split: {
+      title: 'Votos divididos',
+      description: 'El grupo no se puso de acuerdo con estas.',
+      empty: 'Ninguna está reñida.',
+    },
+    mostlySkipped: {
+      title: 'Más omitidas',
+      description: 'Al menos dos tercios votaron por omitirlas.',
+      empty: 'El grupo no ha descartado ninguna.',
+    },
+    needsVotes: {
+      title: 'Faltan votos',
+      description: 'Muy pocas personas han votado estas fotos.',
+      empty: 'Todas las fotos compartidas tienen votos suficientes.',
+    },
+    disagreements: {
+      title: 'Donde discrepas',
+      description: 'Tú decidiste una cosa y el grupo votó la contraria.',
+      empty: 'Por ahora coincides con el grupo.',
+    },
+  },
+  seeAll: 'Ver todas',
+  endOfList: 'Tus decisiones están guardadas.',
+  bulk: {
+    keep: {
+      action: 'Conservar todas',
+      done: 'Conservadas',
+      title: '¿Conservar también las que omitiste?',
+      message: {
+        one: 'Ya omitiste %{count} de estas fotos.',
+        other: 'Ya omitiste %{count} de estas fotos.',
+      },
+      confirm: 'Conservarlas todas',
+    },
+    skip: {
+      action: 'Omitir todas',
+      done: 'Omitidas',
+      title: '¿Omitir también las que conservaste?',
+      message: {
+        one: 'Ya conservaste %{count} de estas fotos.',
+        other: 'Ya conservaste %{count} de estas fotos.',
+      },
+      confirm: 'Omitirlas todas',
+    },
+    undecidedOnly: { one: 'Solo la que está sin decidir', other: 'Solo las %{count} sin decidir' },
+  },
+  votes: { open: 'Ver quién votó', none: 'Sin voto', openNotes: 'Abrir las notas' },
+  round: {
+    action: 'Volver a preguntar',
+    message:
+      'Los participantes las ven de nuevo con el mismo enlace y las notas de todos. Los votos anteriores cuentan hasta que se cambien.',
+    start: 'Empezar la ronda %{roundNumber}',
+    started: 'Los participantes verán la nueva ronda',
+    title: 'La ronda %{roundNumber} está abierta',
+    progress: {
+      one: 'Volviste a preguntar por %{count} foto.',
+      other: 'Volviste a preguntar por %{count} fotos.',
+    },
+    replaces: 'Sustituye a la ronda %{roundNumber}, que no todos han terminado.',
+    offline: 'Sin conexión. Conéctate para empezar una ronda.',
+  },
+  draft: {
+    action: 'Proponer mi selección',
+    title: 'Borrador',
+    resultingCount: 'Quedarán %{keptCount} de %{targetCount} conservadas',
+    keep: {
+      title: { one: 'Añadir %{count} foto', other: 'Añadir %{count} fotos' },
+      message: 'Toca una foto para dejarla fuera o elige otra más abajo.',
+      proposed: 'Sugeridas',
+      alternatives: 'También sin decidir',
+    },
+    skip: {
+      title: { one: 'Dejar fuera %{count} foto', other: 'Dejar fuera %{count} fotos' },
+      message: 'Toca una foto para conservarla. No se elimina nada.',
+      proposed: 'Se van',
+      alternatives: 'Se quedan',
+    },
+    noChanges: 'Sin cambios',
+    details: 'Detalles',
+    shortfall: 'No hay suficientes fotos distintas sin decidir para llegar a tu objetivo.',
+    noHints: 'Sin votos ni pistas, este borrador solo reparte las fotos entre tus escenas.',
+    onTarget: {
+      title: 'Justo el objetivo',
+      message: 'Has conservado exactamente las fotos que querías.',
+    },
+    noCandidates: {
+      title: 'No queda nada que añadir',
+      message:
+        'Un borrador nunca recupera una foto omitida ni añade otra toma de una que ya conservas.',
+    },
+    apply: 'Aplicar el borrador',
+    applied: {
+      title: 'Borrador aplicado',
+      message: {
+        one: 'Tu selección tiene ahora %{count} foto.',
+        other: 'Tu selección tiene ahora %{count} fotos.',
+      },
+    },
+    undo: 'Deshacer el borrador',
+    discard: {
+      title: '¿Descartar este borrador?',
+      message: 'Tus ajustes no se han aplicado.',
+      confirm: 'Descartar',
+      cancel: 'Seguir editando',
+    },
+    reasons: {
+      favorite: 'Favorita del grupo',
+      more_keep_votes: 'Más votos a favor',
+      best_of_similar: 'La mejor de la serie',
+      suggested_keep: 'Elegida por la IA',
+      covers_scene: 'Cubre su escena',
+      sharp_with_faces: 'Nítida, con caras',
+      sharp: 'Foto nítida',
+      adds_variety: 'Aporta variedad',
+      fills_target: 'Más floja, de relleno',
+      duplicate: 'Hay una similar mejor',
+      mostly_skipped: 'La mayoría la omitió',
+      blurry: 'Parece borrosa',
+      suggested_skip: 'La IA vio un defecto',
+      split_votes: 'Votos divididos',
+      scene_covered: 'Escena ya cubierta',
+      ranked_lower: 'Otras van por delante',
+    },
+  },
+  shortlist: {
+    title: 'Tu selección',
+    open: 'Ver tu selección',
+    status: { unpublished: 'Sin publicar', published: 'Publicada', outdated: 'Por actualizar' },
+    description: {
+      unpublished: 'Solo tú la ves. Publícala para mostrar las elegidas a los participantes.',
+      published: 'Los participantes ven esta selección mientras la revisión esté abierta.',
+      outdated: 'Has hecho cambios. Los participantes aún ven la selección anterior.',
+    },
+    emptyMessage: 'Las fotos que conservas forman tu selección.',
+    notShared: 'Comparte este proyecto para mostrar tu selección.',
+    unshared: {
+      one: '%{count} foto conservada no está compartida, así que no la verán.',
+      other: '%{count} fotos conservadas no están compartidas, así que no las verán.',
+    },
+    addToShare: 'Añadir a la revisión',
+    offline: 'Sin conexión. Conéctate para publicar o retirar tu selección.',
+    publish: 'Publicar la selección',
+    update: 'Actualizar la selección',
+    unpublish: 'Retirar',
+    export: 'Exportar estas fotos',
+    unpublished: 'Los participantes ya no ven la selección',
+    success: {
+      title: 'Selección publicada',
+      message: {
+        one: 'Todos los participantes ya pueden ver tu foto.',
+        other: 'Todos los participantes ya pueden ver tus %{count} fotos.',
+      },
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { SectionGridScreen as default } from '@/components/results/SectionGridScreen';

@@ -1,0 +1,1 @@
+export { SectionPagerScreen as default } from '@/components/results/SectionPagerScreen';

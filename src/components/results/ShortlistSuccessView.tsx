@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AssetImage } from '@/components/photo/AssetImage';
+import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
+import { Screen, Text, TopBar, type IconName } from '@/components/ui';
+import { useReturnToResults } from '@/hooks/results/useReturnToResults';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePhoto, useProjectPhotos } from '@/hooks/useProjectStore';
+import { computeTally } from '@/services/results/classification';
+import { rankPhotos } from '@/services/results/resultSections';
+import { SPACING } from '@/theme';
+
+interface ShortlistSuccessViewProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The footer's buttons. */
+  children: ReactNode;
+}
+
+function CardImage({ photoId }: { photoId: string }): ReactNode {
+  return <AssetImage assetId={usePhoto(photoId).assetId} size="thumbnail" />;
+}
+
+/** A whole screen that shows the three kept photos with the highest tallies above a message. */
+export function ShortlistSuccessView({
+  icon,
+  title,
+  message,
+  children,
+}: ShortlistSuccessViewProps): ReactNode {
+  const returnToResults = useReturnToResults();
+  const keptPhotos = useProjectPhotos().filter((photo) => photo.decision === 'keep');
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      isScrollable
+      header={<TopBar backIcon="close" onBack={returnToResults} />}
+      footer={children}
+      contentStyle={styles.content}
+    >
+      <PhotoCardFan
+        photoIds={rankPhotos(keptPhotos, computeTally)}
+        icon={icon}
+        renderImage={(photoId) => <CardImage photoId={photoId} />}
+      />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+});
