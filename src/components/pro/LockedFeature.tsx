@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { FEATURE_ICONS } from './featureIcons';
 
 interface LockedFeatureProps {
-  feature: ProFeature;
+  feature: Exclude<ProFeature, 'cloudAi'>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 

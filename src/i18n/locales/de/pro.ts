@@ -18,9 +18,6 @@ export const proMessages: Translations['pro'] = {
       name: 'Cloud-KI-Prüfung',
       summary: 'Geschlossene Augen, bestes Bild',
       location: 'Im Projekt unter KI-Prüfung',
-      lockedTitle: 'Finde das beste Bild',
-      lockedMessage:
-        'Die Cloud-KI erkennt geschlossene Augen und unscharfe Gesichter und wählt aus ähnlichen Bildern das beste.',
       continue: 'Weiter zur KI-Prüfung',
     },
     export: {

@@ -15,9 +15,6 @@ export const proMessages = {
       name: 'Cloud AI review',
       summary: 'Closed eyes, soft faces, best shot',
       location: 'Under AI review in a project',
-      lockedTitle: 'Find the best shot',
-      lockedMessage:
-        'Cloud AI spots closed eyes and soft faces, even in big groups, and picks the best of similar shots.',
       continue: 'Continue to AI review',
     },
     export: {

@@ -17,9 +17,6 @@ export const proMessages: Translations['pro'] = {
       name: 'Análisis con IA en la nube',
       summary: 'Ojos cerrados, caras borrosas, mejor toma',
       location: 'En el análisis con IA de un proyecto',
-      lockedTitle: 'Encuentra la mejor toma',
-      lockedMessage:
-        'La IA en la nube detecta ojos cerrados y caras borrosas, incluso en grupos grandes, y elige la mejor de las tomas parecidas.',
       continue: 'Ir al análisis con IA',
     },
     export: {

@@ -17,9 +17,6 @@ export const proMessages: Translations['pro'] = {
       name: '클라우드 AI 분석',
       summary: '감은 눈, 흐린 얼굴, 베스트 컷',
       location: '프로젝트의 AI 분석에서',
-      lockedTitle: '베스트 컷을 찾아보세요',
-      lockedMessage:
-        '클라우드 AI가 단체 사진에서도 감은 눈과 흐린 얼굴을 찾고, 비슷한 사진 중 베스트 컷을 골라요.',
       continue: 'AI 분석으로 이동',
     },
     export: {
