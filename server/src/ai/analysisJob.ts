@@ -3,7 +3,7 @@ import type { ServerDependencies } from '../dependencies';
 import { findManifestPhoto } from '../photos/photoRepository';
 import { getPreviewKey } from '../previews/previewKeys';
 import type { RunPhotoRow } from './aiTables';
-import { cancelRecoveryJob, leaseNextPhoto } from './photoQueue';
+import { leaseNextPhoto } from './photoQueue';
 import { findRunPhoto } from './runPhotoRepository';
 import { lockRun } from './runRepository';
 import { finishPhotos, type PhotoOutcome } from './runTransitions';
@@ -42,10 +42,9 @@ async function analyzePhoto(
 
 function recordOutcome(
   { database, getCurrentTime }: ServerDependencies,
-  leasedPhoto: RunPhotoRow,
+  { runId, photoId }: RunPhotoRow,
   outcome: PhotoOutcome,
 ): Promise<void> {
-  const { runId, photoId } = leasedPhoto;
   return runInTransaction(database, async (transaction) => {
     const run = await lockRun(transaction, runId);
     const photo = await findRunPhoto(transaction, runId, photoId);
@@ -53,7 +52,6 @@ function recordOutcome(
     if (run && photo?.status === 'queued') {
       await finishPhotos(transaction, run, { photos: [photo], outcome }, getCurrentTime());
     }
-    await cancelRecoveryJob(transaction, leasedPhoto);
   });
 }
 

@@ -1,9 +1,9 @@
-// A job names no photo. There is one job for each queued photo, and it leases whichever photo is
-// next when it starts. So the order of jobs affects neither fairness nor recovery.
+// A job names no photo: it leases whichever photo is next, and does nothing if there is none. There
+// is at least one job for each queued photo, so the order of jobs has no effect on fairness.
 import { randomInt } from 'node:crypto';
 
 import { runInTransaction, type Database, type Transaction } from '../database/database';
-import { cancelJob, enqueueIdenticalJobs, enqueueJob } from '../jobs/jobQueue';
+import { enqueueIdenticalJobs, enqueueJob } from '../jobs/jobQueue';
 import type { RunPhotoRow } from './aiTables';
 import { leasePhoto, lockNextRun } from './leaseRepository';
 import { ANALYSIS_TIMEOUT_MS } from './photoAnalyzer';
@@ -11,12 +11,8 @@ import { ANALYSIS_TIMEOUT_MS } from './photoAnalyzer';
 export const ANALYZE_PHOTO_TASK = 'analyzeNextPhoto';
 
 const MIN_LEASE_MS = ANALYSIS_TIMEOUT_MS + 5000;
-/** Separates the retries of a photo that crashes the process from those of its neighbours. */
+/** Staggers retries, so that a photo that crashes the process does not interrupt the same others. */
 const LEASE_JITTER_MS = 20_000;
-
-function getRecoveryJobKey({ runId, photoId }: RunPhotoRow): string {
-  return `ai-lease:${runId}:${photoId}`;
-}
 
 /** Call this in the transaction that queues the photos. */
 export function enqueueAnalysisJobs(transaction: Transaction, photoCount: number): Promise<void> {
@@ -34,8 +30,7 @@ async function leaseWithRecoveryJob(
   const leaseMs = MIN_LEASE_MS + randomInt(LEASE_JITTER_MS);
   const photo = await leasePhoto(transaction, runId, leaseMs);
   if (photo) {
-    const options = { jobKey: getRecoveryJobKey(photo), delayMs: leaseMs };
-    await enqueueJob(transaction, ANALYZE_PHOTO_TASK, {}, options);
+    await enqueueJob(transaction, ANALYZE_PHOTO_TASK, {}, { delayMs: leaseMs });
   }
   return photo;
 }
@@ -48,11 +43,4 @@ export async function leaseNextPhoto(database: Database): Promise<RunPhotoRow | 
   });
   // Another job can take the run's last photo while this one waits for the lock.
   return runId && !photo ? leaseNextPhoto(database) : photo;
-}
-
-export async function cancelRecoveryJob(
-  transaction: Transaction,
-  photo: RunPhotoRow,
-): Promise<void> {
-  await cancelJob(transaction, getRecoveryJobKey(photo));
 }

@@ -1,16 +1,21 @@
 import { extractLinkToken } from '@shortroll/contract';
 
 import { requireSuccess } from '../support/apiClient';
+import { createTestRedeemer } from '../support/testEntitlements';
 import type { TestServer } from '../support/testServer';
 import { createShareWithReviewer, joinTestShare } from '../support/testShares';
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
 
-/** Two hosts with a share and a reviewer each. `params` identifies the first share's resources. */
+/**
+ * Two hosts with a share and a reviewer each, and a redeemer. `params` identifies the first share's
+ * resources.
+ */
 export async function createAccessFixture(server: TestServer) {
-  const [{ share, reviewer, photoId }, other] = await Promise.all([
+  const [{ share, reviewer, photoId }, other, redeemer] = await Promise.all([
     createShareWithReviewer(server, { photoCount: 1 }),
     createShareWithReviewer(server, { photoCount: 1 }),
+    createTestRedeemer(server),
   ]);
   const removedReviewer = await joinTestShare(server, share);
   await requireSuccess(share.sendRequest('DELETE', `/reviewers/${removedReviewer.reviewerId}`));
@@ -30,6 +35,7 @@ export async function createAccessFixture(server: TestServer) {
     share,
     reviewer,
     removedReviewer,
+    redeemer,
     otherShare: other.share,
     otherReviewer: other.reviewer,
   };

@@ -1,16 +1,17 @@
-import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { createJpeg } from '../../../test/support/testImages';
+import { runDelayedJobs } from '../../../test/support/testJobs';
 import { startTestServer } from '../../../test/support/testServer';
 import { createUploadingShare, type TestShare } from '../../../test/support/testShares';
+import { HttpError } from '../../http/httpError';
 
-const onFileWritten = vi.fn<() => Promise<void>>();
+const onFileWritten = vi.fn<(key: string) => Promise<void>>();
 const server = await startTestServer({
   overrideDependencies: ({ storage }) => ({
     storage: {
       ...storage,
-      writeFile: (key, contents) => storage.writeFile(key, contents).then(onFileWritten),
+      writeFile: (key, contents) => storage.writeFile(key, contents).then(() => onFileWritten(key)),
     },
   }),
 });
@@ -39,13 +40,6 @@ async function startSuspendedUpload() {
   };
 }
 
-async function runDelayedJobs() {
-  await server.dependencies.database.execute(
-    sql`SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), now())`,
-  );
-  await server.runPendingJobs();
-}
-
 it.each([
   ['cancel', '/previews', '409 conflict'],
   ['share deletion', '', '404 not_found'],
@@ -62,7 +56,7 @@ it.each([
 it('deletes the files of an upload that never commits', async () => {
   const resumeUpload = await startSuspendedUpload();
 
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect(await server.listStoredFiles()).toEqual([]);
   await resumeUpload();
@@ -70,7 +64,7 @@ it('deletes the files of an upload that never commits', async () => {
 
 it('does not commit an upload whose files were already deleted', async () => {
   const resumeUpload = await startSuspendedUpload();
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect((await resumeUpload()).outcome).toBe('503 storage_unavailable');
 });
@@ -78,7 +72,19 @@ it('does not commit an upload whose files were already deleted', async () => {
 it('keeps the files of a committed upload', async () => {
   await uploadPreview();
 
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect(await server.listStoredFiles()).toHaveLength(2);
+});
+
+it('deletes a file that the store writes after the upload has failed', async () => {
+  onFileWritten.mockRejectedValueOnce(new HttpError('storage_unavailable', 'The write timed out'));
+  await uploadPreview();
+  await server.runPendingJobs();
+  const [key] = onFileWritten.mock.calls[0]!;
+  await server.dependencies.storage.writeFile(key, await createJpeg());
+
+  await runDelayedJobs(server);
+
+  expect(await server.listStoredFiles()).toEqual([]);
 });

@@ -8,7 +8,8 @@ import {
 } from '../accessRow';
 
 export const ACCESS_CALLERS: AccessCallers = {
-  redeemer: async ({ server }) => (await createTestRedeemer(server)).token,
+  redeemer: ({ redeemer }) => redeemer.token,
+  otherRedeemer: async ({ server }) => (await createTestRedeemer(server)).token,
 };
 
 /** The fixture's hosts have not bought Pro. */
@@ -17,6 +18,7 @@ export const PRO_HOLDER: ExpectedOutcomes = {
   host: 'pro_required',
   otherHost: 'pro_required',
   redeemer: 'allowed',
+  otherRedeemer: 'allowed',
 };
 
 export const ACCESS_ROWS: AccessRow[] = [
