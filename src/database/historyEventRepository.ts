@@ -26,6 +26,7 @@ export type HistoryEvent = {
   [Type in HistoryEventType]: { type: Type; payload: HistoryPayloads[Type]; at: number };
 }[HistoryEventType];
 
+/** Inserts in time order, because an event can only extend the latest run of its actor. */
 export async function insertHistoryEvents(
   transaction: SqlTransaction,
   projectId: string,
@@ -33,7 +34,8 @@ export async function insertHistoryEvents(
 ): Promise<void> {
   await transaction.runStatement(
     `INSERT INTO history_events (project_id, type, payload, at)
-     SELECT ?, value ->> 'type', value -> 'payload', value ->> 'at' FROM json_each(?)`,
+     SELECT ?, value ->> 'type', value -> 'payload', value ->> 'at' FROM json_each(?)
+     ORDER BY value ->> 'at', key`,
     [projectId, JSON.stringify(events)],
   );
 }

@@ -1,3 +1,4 @@
+import { EXPORT_TABLES } from './initialSchema/exportTables';
 import { HINT_TABLES } from './initialSchema/hintTables';
 import { HISTORY_TABLES } from './initialSchema/historyTables';
 import { JOINED_REVIEW_TABLES } from './initialSchema/joinedReviewTables';
@@ -10,6 +11,7 @@ const INITIAL_SCHEMA = [
   PROJECT_TABLES,
   HINT_TABLES,
   HISTORY_TABLES,
+  EXPORT_TABLES,
   SHARE_TABLES,
   JOINED_REVIEW_TABLES,
 ].join('\n');

@@ -48,7 +48,7 @@ export async function createServices(
     projects: createProjectService(core, sharing, cloudAnalysis),
     joinedReviews: createJoinedReviewService(core),
     deviceAnalysis: createDeviceAnalysisService(core),
-    exporter: await createExportService(core),
+    exporter: createExportService(core),
   };
 }
 

@@ -1,0 +1,10 @@
+export const EXPORT_TABLES = `
+CREATE TABLE export_albums (
+  project_id TEXT PRIMARY KEY REFERENCES projects (id) ON DELETE CASCADE,
+  album_id TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE export_album_photos (
+  photo_id TEXT PRIMARY KEY REFERENCES photos (id) ON DELETE CASCADE
+) STRICT;
+`;
