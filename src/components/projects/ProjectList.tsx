@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { useProjectRefresh } from '@/hooks/projects/useProjectRefresh';
 import { useTabBarPadding } from '@/hooks/useTabBarLayout';
 import { countSendableChanges, type ProjectListItem } from '@/services/projects/projectList';
-import { useTheme } from '@/theme';
 
 import type { ProjectOverlay } from './ProjectOverlays';
 import { SwipeableProjectCard } from './SwipeableProjectCard';
@@ -17,7 +16,6 @@ interface ProjectListProps {
 }
 
 export function ProjectList({ items, onOpenOverlay }: ProjectListProps): ReactNode {
-  const { colors } = useTheme();
   const paddingBottom = useTabBarPadding();
   const refresh = useProjectRefresh();
 
@@ -36,13 +34,7 @@ export function ProjectList({ items, onOpenOverlay }: ProjectListProps): ReactNo
       initialNumToRender={4}
       windowSize={5}
       refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          tintColor={colors.textSecondary}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surface}
-          onRefresh={refresh.runAction}
-        />
+        <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
       }
       contentContainerStyle={{ paddingBottom }}
     />
