@@ -5,11 +5,13 @@ import { LoadStateView, Screen, Skeleton, Text, TopBar } from '@/components/ui';
 import type { SqlReader } from '@/database/database';
 import { useAiReview } from '@/hooks/hints/useAiReview';
 import { useCloudConsent } from '@/hooks/hints/useCloudConsent';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { loadAnalysisOverview, type AnalysisOverview } from '@/services/hints/analysisOverview';
+import { isRunUnfinished } from '@/services/hints/runTracker';
 import { RADII, SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { ConsentSheet } from './ConsentSheet';
@@ -54,10 +56,10 @@ function AiReviewView({ projectId, overview }: AiReviewViewProps): ReactNode {
   const { deviceAnalysis } = useServices();
   const { runs, source, blocker, isCloudLocked, selectSource } = useAiReview(projectId, overview);
   const consent = useCloudConsent(projectId);
+  const isCompactWindow = useIsCompactWindow();
   const run = runs[source];
   const { pendingPhotoIds, notCheckedPhotos } = overview.coverage[source];
   const isCloud = source === 'cloud';
-  const hasUnfinishedRun = run?.status === 'running' || (isCloud && run?.status === 'interrupted');
 
   const handleStart = (): Promise<unknown> =>
     isCloud ? consent.request.runAction(pendingPhotoIds) : deviceAnalysis.runAnalysis(projectId);
@@ -96,10 +98,11 @@ function AiReviewView({ projectId, overview }: AiReviewViewProps): ReactNode {
             overview={overview}
             run={runs[cardSource]}
             isSelected={cardSource === source}
+            isCollapsed={isCompactWindow && isCloud && cardSource === 'device'}
             isLocked={cardSource === 'cloud' && isCloudLocked}
             onSelect={() => selectSource(cardSource)}
           />
-          {cardSource === source && !hasUnfinishedRun && (
+          {cardSource === source && !isRunUnfinished(run) && (
             <NotCheckedGroup
               photos={notCheckedPhotos}
               canRetry={blocker === null}

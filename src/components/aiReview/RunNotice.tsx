@@ -1,7 +1,10 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { hasErrorCode } from '@/api/apiError';
 import { Notice } from '@/components/ui';
 import type { AnalysisBlocker } from '@/hooks/hints/useAiReview';
+import { useOpenPro } from '@/hooks/pro/useOpenPro';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { getErrorMessage, useTranslation } from '@/i18n';
@@ -14,6 +17,18 @@ import { QuotaNotice } from './QuotaNotice';
 interface RunNoticeProps {
   run: RunState | undefined;
   blocker: AnalysisBlocker | null;
+}
+
+function RunErrorNotice({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openPro = useOpenPro('cloudAi');
+  const recoveryActions = [
+    { code: 'pro_required', label: t('pro.locked.unlock'), onPress: openPro },
+    { code: 'unauthorized', label: t('account.signIn'), onPress: () => router.push('/sign-in') },
+  ] as const;
+  const action = recoveryActions.find(({ code }) => hasErrorCode(error, code));
+  return <Notice tone="danger" message={getErrorMessage(t, error)} action={action} />;
 }
 
 /** Explains why the selected source cannot start, or why its run was interrupted. */
@@ -45,6 +60,6 @@ export function RunNotice({ run, blocker }: RunNoticeProps): ReactNode {
   return run.error instanceof QuotaExceededError ? (
     <QuotaNotice title={t('hints.quota.exceededTitle')} quota={run.error.quota} />
   ) : (
-    <Notice tone="danger" message={getErrorMessage(t, run.error)} />
+    <RunErrorNotice error={run.error} />
   );
 }

@@ -5,7 +5,7 @@ import { Badge, Icon, OptionCard, Text, type IconName } from '@/components/ui';
 import type { AnalysisSource } from '@/database/photoAnalysisRepository';
 import { useTranslation } from '@/i18n';
 import type { AnalysisOverview } from '@/services/hints/analysisOverview';
-import { getRunFraction, type RunState } from '@/services/hints/runTracker';
+import { getRunFraction, isRunUnfinished, type RunState } from '@/services/hints/runTracker';
 import { SPACING } from '@/theme';
 
 import { SourceProgress } from './SourceProgress';
@@ -22,6 +22,8 @@ interface SourceCardProps {
   overview: AnalysisOverview;
   run: RunState | undefined;
   isSelected: boolean;
+  /** Omits the benefits, so that the card below fits a short screen. */
+  isCollapsed: boolean;
   isLocked: boolean;
   onSelect: () => void;
 }
@@ -48,12 +50,13 @@ export function SourceCard({
   overview,
   run,
   isSelected,
+  isCollapsed,
   isLocked,
   onSelect,
 }: SourceCardProps): ReactNode {
   const { t, formatPercent } = useTranslation();
   const pendingCount = overview.coverage[source].pendingPhotoIds.length;
-  const hasStarted = run !== undefined || pendingCount < overview.counts.photoCount;
+  const hasStarted = isRunUnfinished(run) || pendingCount < overview.counts.photoCount;
   const isProgressShown = isSelected && hasStarted;
   const fraction = getRunFraction(run);
 
@@ -78,7 +81,7 @@ export function SourceCard({
       {isProgressShown ? (
         <SourceProgress source={source} overview={overview} run={run} />
       ) : (
-        <BenefitList source={source} />
+        !isCollapsed && <BenefitList source={source} />
       )}
     </OptionCard>
   );

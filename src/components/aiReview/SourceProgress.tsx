@@ -6,7 +6,7 @@ import type { HintCounts } from '@/database/hintRepository';
 import type { AnalysisSource } from '@/database/photoAnalysisRepository';
 import { useTranslation, type Translator } from '@/i18n';
 import type { AnalysisOverview } from '@/services/hints/analysisOverview';
-import type { RunProgress, RunState } from '@/services/hints/runTracker';
+import { getRunProgress, isRunUnfinished, type RunState } from '@/services/hints/runTracker';
 import { createThemedStyles, RADII, SPACING, type ColorName } from '@/theme';
 
 const SHOWN_COUNTS = ['blurryCount', 'similarGroupCount', 'withFacesCount'] as const;
@@ -17,42 +17,27 @@ interface SourceProgressProps {
   run: RunState | undefined;
 }
 
-interface ProgressDescription {
-  fraction: number;
-  color: ColorName;
-  countLabel: string;
-  statusLabel: string | null;
-}
-
-function describeActiveRun(
+function describeRunStatus(
   { t, formatDuration }: Translator,
-  progress: RunProgress,
-): ProgressDescription {
-  const { phase, processedCount, totalCount, remainingMs } = progress;
-  return {
-    fraction: processedCount / totalCount,
-    color: phase === 'uploading' ? 'text' : 'accent',
-    countLabel: t(`hints.progress.${phase}`, { processedCount, totalCount }),
-    statusLabel:
-      remainingMs === null
-        ? t('hints.progress.estimating')
-        : t('hints.progress.remaining', { duration: formatDuration(remainingMs) }),
-  };
+  run: RunState | undefined,
+): string | null {
+  if (!run || run.status === 'finished') {
+    return null;
+  }
+  if (run.status !== 'running') {
+    return t(`hints.progress.${run.status}`);
+  }
+  const remainingMs = run.progress?.remainingMs ?? null;
+  return remainingMs === null
+    ? t('hints.progress.estimating')
+    : t('hints.progress.remaining', { duration: formatDuration(remainingMs) });
 }
 
-function describeCoverage(
-  { t }: Translator,
-  { source, overview, run }: SourceProgressProps,
-): ProgressDescription {
-  const processedCount = overview.coverage[source].measuredCount;
-  const totalCount = overview.counts.photoCount;
-  const isHalted = run?.status === 'stopped' || run?.status === 'interrupted';
-  return {
-    fraction: processedCount / totalCount,
-    color: isHalted ? 'skip' : 'accent',
-    countLabel: t('hints.progress.checked', { processedCount, totalCount }),
-    statusLabel: isHalted ? t(`hints.progress.${run.status}`) : null,
-  };
+function getBarColor(run: RunState | undefined): ColorName {
+  if (run?.status === 'stopped' || run?.status === 'interrupted') {
+    return 'skip';
+  }
+  return getRunProgress(run)?.phase === 'uploading' ? 'text' : 'accent';
 }
 
 function HintCountTiles({ counts }: { counts: HintCounts }): ReactNode {
@@ -72,39 +57,38 @@ function HintCountTiles({ counts }: { counts: HintCounts }): ReactNode {
   );
 }
 
-export function SourceProgress(props: SourceProgressProps): ReactNode {
-  const { source, overview, run } = props;
+export function SourceProgress({ source, overview, run }: SourceProgressProps): ReactNode {
   const styles = useStyles();
   const translator = useTranslation();
-  const progress = run?.status === 'running' ? run.progress : null;
-  const { fraction, color, countLabel, statusLabel } = progress
-    ? describeActiveRun(translator, progress)
-    : describeCoverage(translator, props);
+  const { t } = translator;
+  const progress = getRunProgress(run);
+  const processedCount = progress?.processedCount ?? overview.coverage[source].measuredCount;
+  const totalCount = progress?.totalCount ?? overview.counts.photoCount;
+  // The server returns hints only when a batch ends, so a cloud run has no running counts.
+  const isAwaitingServer = source === 'cloud' && isRunUnfinished(run);
 
   return (
     <>
       <View style={styles.progress}>
         <ProgressBar
-          label={translator.t('hints.progress.label')}
-          fraction={fraction}
-          color={color}
+          label={t('hints.progress.label')}
+          fraction={processedCount / totalCount}
+          color={getBarColor(run)}
         />
         <View style={styles.labels}>
           <Text variant="small" weight="semibold">
-            {countLabel}
+            {t(`hints.progress.${progress?.phase ?? 'checked'}`, { processedCount, totalCount })}
           </Text>
           <Text variant="small" color="textSecondary">
-            {statusLabel}
+            {describeRunStatus(translator, run)}
           </Text>
         </View>
       </View>
-      {/* The server returns hints only when a batch ends, so it has no running counts. */}
-      {source === 'cloud' && run?.status === 'running' ? (
+      {!isAwaitingServer && <HintCountTiles counts={overview.counts} />}
+      {isAwaitingServer && run?.status === 'running' && (
         <Text variant="small" color="textSecondary">
-          {translator.t(`hints.cloud.${progress?.phase ?? 'uploading'}`)}
+          {t(`hints.cloud.${progress?.phase ?? 'uploading'}`)}
         </Text>
-      ) : (
-        <HintCountTiles counts={overview.counts} />
       )}
     </>
   );

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Zoom } from '@/components/pager/pagerGeometry';
+import type { Size, Zoom } from '@/components/pager/pagerGeometry';
 import { Badge, Icon, Touchable } from '@/components/ui';
 import type { PhotoHint } from '@/database/photoRepository';
 import { usePhoto } from '@/hooks/useProjectStore';
@@ -12,7 +12,11 @@ import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
 import { ZoomableFrame } from './ZoomableFrame';
 
 const OUTLINE_WIDTH = 2;
+const OUTLINE_INSET = 2 * OUTLINE_WIDTH;
+const PANE_MARGIN = SPACING.sm;
 const MARK_SIZE = 26;
+/** A panorama needs more than its own height for the labels and for zooming. */
+const MAX_ASPECT_RATIO = 16 / 9;
 
 interface ComparePaneProps {
   photoId: string;
@@ -29,19 +33,37 @@ function describeHint(t: Translate, hint: PhotoHint | null): string | null {
   return hint.suggestion === 'keep' ? t('hints.compare.suggested', { reason }) : reason;
 }
 
+/** Returns the height at which a photo of `imageSize` fills the pane's width. */
+function computeMaxHeight(imageSize: Size | null, windowWidth: number): number | undefined {
+  if (!imageSize?.width || !imageSize.height) {
+    return undefined;
+  }
+  const aspectRatio = Math.min(imageSize.width / imageSize.height, MAX_ASPECT_RATIO);
+  const imageWidth = windowWidth - 2 * (PANE_MARGIN + OUTLINE_INSET);
+  return imageWidth / aspectRatio + 2 * OUTLINE_INSET;
+}
+
 export function ComparePane({ photoId, isChosen, zoom, onChoose }: ComparePaneProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { assetId, sortIndex, decision, hint } = usePhoto(photoId);
+  const { assetId, width, height, sortIndex, decision, hint } = usePhoto(photoId);
+  const [imageSize, setImageSize] = useState<Size | null>({ width, height });
+  const maxHeight = computeMaxHeight(imageSize, useWindowDimensions().width);
   const isSuggested = hint?.suggestion === 'keep';
   const hintLabel = describeHint(t, hint);
   const decisionLabel = t(`review.decision.${decision}`);
   const photoLabel = t('review.photoLabel', { position: sortIndex + 1, decision: decisionLabel });
 
   return (
-    <View style={[styles.outline, isChosen && styles.chosenOutline]}>
+    <View style={[styles.outline, isChosen && styles.chosenOutline, { maxHeight }]}>
       <View style={styles.pane}>
-        <ZoomableFrame assetId={assetId} zoom={zoom} onTap={onChoose} />
+        <ZoomableFrame
+          assetId={assetId}
+          imageSize={imageSize}
+          zoom={zoom}
+          onImageSizeChange={setImageSize}
+          onTap={onChoose}
+        />
         <View aria-hidden style={styles.labels}>
           {hintLabel !== null && (
             <Badge
@@ -71,10 +93,11 @@ export function ComparePane({ photoId, isChosen, zoom, onChoose }: ComparePanePr
 const useStyles = createThemedStyles(({ colors }) => ({
   outline: {
     flex: 1,
-    padding: OUTLINE_WIDTH,
+    marginHorizontal: PANE_MARGIN,
+    padding: OUTLINE_INSET - OUTLINE_WIDTH,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.transparent,
-    borderRadius: RADII.card + 2 * OUTLINE_WIDTH,
+    borderRadius: RADII.card + OUTLINE_INSET,
   },
   chosenOutline: { borderColor: colors.keep },
   pane: { flex: 1, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: colors.surface },

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { PagerControls } from '@/components/pager/PagerControls';
 import { NO_ZOOM } from '@/components/pager/pagerGeometry';
 import { Button, IconButton, Text } from '@/components/ui';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
 import { createFramePair, selectFrame, type SimilarGroup } from '@/services/hints/similarGroups';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
@@ -27,6 +28,7 @@ export function GroupView({
   onKeep,
 }: GroupViewProps): ReactNode {
   const { t } = useTranslation();
+  const isCompactWindow = useIsCompactWindow();
   const zoom = useSharedValue(NO_ZOOM);
   const [pair, setPair] = useState(() => createFramePair(group));
   const isPair = group.photos.length === 2;
@@ -46,9 +48,11 @@ export function GroupView({
         ))}
       </View>
       {!isPair && <FrameStrip photos={group.photos} pair={pair} onSelect={handleSelect} />}
-      <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
-        {t('hints.compare.gestures')}
-      </Text>
+      {(isPair || !isCompactWindow) && (
+        <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+          {t('hints.compare.gestures')}
+        </Text>
+      )}
       <PagerControls>
         <View style={styles.actions}>
           <Button
@@ -87,7 +91,7 @@ export function GroupView({
 
 const styles = StyleSheet.create({
   group: { flex: 1, gap: SPACING.sm },
-  panes: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  panes: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   actions: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
   navigation: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -19,14 +19,22 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 interface ZoomableFrameProps {
   /** A change keeps the zoom, so that the same detail can be checked in each frame. */
   assetId: string;
+  /** Null when there is no image to zoom. */
+  imageSize: Size | null;
   zoom: SharedValue<Zoom>;
+  onImageSizeChange: (imageSize: Size | null) => void;
   onTap: () => void;
 }
 
 /** An uncropped photo whose gestures change `zoom`. Fills its parent. */
-export function ZoomableFrame({ assetId, zoom, onTap }: ZoomableFrameProps): ReactNode {
+export function ZoomableFrame({
+  assetId,
+  imageSize,
+  zoom,
+  onImageSizeChange,
+  onTap,
+}: ZoomableFrameProps): ReactNode {
   const [viewport, handleLayout] = useLayoutSize();
-  const [imageSize, setImageSize] = useState<Size | null>(null);
   const onSingleTap = useStableCallback(onTap);
   const { isZoomed, cardSize, gestures } = useZoomGestures({ zoom, viewport, onSingleTap });
 
@@ -58,8 +66,8 @@ export function ZoomableFrame({ assetId, zoom, onTap }: ZoomableFrameProps): Rea
             <AssetImage
               assetId={assetId}
               size="full"
-              onLoad={({ source }) => setImageSize(source)}
-              onError={() => setImageSize(null)}
+              onLoad={({ source }) => onImageSizeChange(source)}
+              onError={() => onImageSizeChange(null)}
             />
           </View>
         </Animated.View>

@@ -7,6 +7,7 @@ import { useOpenPro } from '@/hooks/pro/useOpenPro';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLibraryPermission } from '@/hooks/useLibraryPermission';
 import type { AnalysisOverview } from '@/services/hints/analysisOverview';
+import { isRunUnfinished } from '@/services/hints/runTracker';
 
 import { useReturnToReview } from './useReturnToReview';
 import { useRunFinishListener, useRunStates, type RunStates } from './useRunStates';
@@ -39,7 +40,7 @@ export function useAiReview(projectId: string, { coverage }: AnalysisOverview): 
   const returnToReview = useReturnToReview();
   const openPro = useOpenPro('cloudAi');
   const runs = useRunStates(projectId);
-  const hasCloudRun = runs.cloud?.status === 'running' || runs.cloud?.status === 'interrupted';
+  const hasCloudRun = isRunUnfinished(runs.cloud);
   // An unfinished run stays reachable after Pro has ended, so that it can be stopped.
   const isCloudLocked = !useIsPro() && !hasCloudRun;
   const [selectedSource, setSelectedSource] = useState<AnalysisSource>(() => {

@@ -66,6 +66,7 @@ export function createCloudAnalysisService(
     return startRun(projectId, steps.executeRun);
   }
 
+  /** Rejects after a retryable failure, which makes `resumeLoop` retry with backoff. */
   async function resumeStoredRuns(): Promise<void> {
     const projectIds = (await listRunProjectIds(core.database, 'cloud')).filter((projectId) => {
       const state = store.getState()[projectId];
@@ -110,6 +111,8 @@ export function createCloudAnalysisService(
     },
 
     startBackgroundWork() {
+      // The loop waits for a connection, but a stored run must be visible and stoppable offline too.
+      resumeStoredRuns().catch(() => undefined);
       const stopFunctions = [cancellationLoop, resumeLoop].map((loop) => loop.startLoop());
       return () => stopFunctions.forEach((stopLoop) => stopLoop());
     },

@@ -12,7 +12,7 @@ export interface RunProgress {
 
 export type RunState =
   | { status: 'running'; progress: RunProgress | null }
-  | { status: 'interrupted'; error: unknown }
+  | { status: 'interrupted'; progress: RunProgress | null; error: unknown }
   | { status: 'stopped' }
   | { status: 'finished'; summary: RunSummary };
 
@@ -36,7 +36,15 @@ export interface RunTracker {
   stopRun(projectId: string, cleanUp?: () => Promise<void>): Promise<void>;
 }
 
-/** Returns the processed share of the photos, or null unless the run is `running`. */
+export function getRunProgress(run: RunState | undefined): RunProgress | null {
+  return run && 'progress' in run ? run.progress : null;
+}
+
+export function isRunUnfinished(run: RunState | undefined): boolean {
+  return run?.status === 'running' || run?.status === 'interrupted';
+}
+
+/** Returns the processed fraction of the photos, or null unless the run is `running`. */
 export function getRunFraction(run: RunState | undefined): number | null {
   if (run?.status !== 'running') {
     return null;
@@ -60,11 +68,14 @@ export function createRunTracker(): RunTracker {
       }
     }
 
-    reportProgress(null);
+    const getLastProgress = (): RunProgress | null => getRunProgress(store.getState()[projectId]);
+    reportProgress(getLastProgress());
     const finalState = await executeRun({ projectId, signal, reportProgress }).then(
       (summary): RunState => ({ status: 'finished', summary }),
       (error: unknown): RunState =>
-        signal.aborted ? { status: 'stopped' } : { status: 'interrupted', error },
+        signal.aborted
+          ? { status: 'stopped' }
+          : { status: 'interrupted', progress: getLastProgress(), error },
     );
     runs.delete(projectId);
     store.setState({ [projectId]: finalState });

@@ -48,7 +48,7 @@ export const hintsMessages: Translations['hints'] = {
     offline: 'Du bist offline. Die Cloud braucht Internet, die Prüfung auf dem Handy nicht.',
     pausedOffline: 'Du bist offline. Es geht weiter, sobald du wieder online bist.',
     uploading: 'Lass Shortroll geöffnet, bis die Vorschauen hochgeladen sind.',
-    analyzing: 'Du kannst die App verlassen. Es geht weiter, wenn du zurück bist.',
+    analyzing: 'Die Cloud prüft. Du kannst die App verlassen und später zurückkommen.',
   },
   actions: {
     keepReviewing: 'Weiter auswählen',

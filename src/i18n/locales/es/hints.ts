@@ -49,7 +49,7 @@ export const hintsMessages: Translations['hints'] = {
       'No tienes conexión. La nube la necesita, pero el análisis en el teléfono sigue funcionando.',
     pausedOffline: 'No tienes conexión. El análisis continuará cuando vuelvas a conectarte.',
     uploading: 'Mantén Shortroll abierta mientras se suben las vistas previas.',
-    analyzing: 'Puedes salir de la app. El análisis se retoma cuando vuelvas.',
+    analyzing: 'Analizando en la nube. Puedes salir de la app y volver más tarde.',
   },
   actions: {
     keepReviewing: 'Seguir revisando',

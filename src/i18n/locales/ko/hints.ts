@@ -45,7 +45,7 @@ export const hintsMessages: Translations['hints'] = {
     offline: '오프라인 상태예요. 클라우드는 연결이 필요하지만 휴대폰에서는 분석할 수 있어요.',
     pausedOffline: '오프라인 상태예요. 다시 연결되면 클라우드 분석을 이어서 해요.',
     uploading: '미리보기를 업로드하는 동안 Shortroll을 열어 두세요.',
-    analyzing: '앱을 나가도 돼요. 돌아오면 이어서 진행해요.',
+    analyzing: '클라우드에서 분석 중이에요. 앱을 나갔다가 나중에 돌아와도 돼요.',
   },
   actions: {
     keepReviewing: '계속 고르기',

@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import { MAX_AI_PHOTOS_PER_RUN } from '@shortroll/contract';
+import type { DevServer } from '@shortroll/dev-server';
+
+/** Runs the on-device analysis to its end, without the UI. */
+export function runDeviceAnalysis(page: Page, projectId: string): Promise<void> {
+  return page.evaluate((id) => window.services.deviceAnalysis.runAnalysis(id), projectId);
+}
+
+/** Reserves `photoCount` photos of the Pro holder's daily quota, as another project's runs would. */
+export async function reserveQuota(
+  page: Page,
+  server: DevServer,
+  photoCount: number,
+): Promise<void> {
+  const token = await page.evaluate(() => window.services.pro.runWithToken(async (value) => value));
+  for (
+    let unreservedCount = photoCount;
+    unreservedCount > 0;
+    unreservedCount -= MAX_AI_PHOTOS_PER_RUN
+  ) {
+    const length = Math.min(unreservedCount, MAX_AI_PHOTOS_PER_RUN);
+    const response = await fetch(`${server.url}/ai/review`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ photoIds: Array.from({ length }, () => crypto.randomUUID()) }),
+    });
+    if (!response.ok) {
+      throw new Error(`Reserving ${length} photos failed with status ${response.status}`);
+    }
+  }
+}
