@@ -31,6 +31,7 @@ export interface PreviewCache {
   prefetchImages(keys: readonly ImageKey[], signal: AbortSignal): Promise<void>;
   /** Returns the result of an earlier `loadImage`, so that a recycled view has no empty frame. */
   findLoadedUri(key: ImageKey): string | undefined;
+  /** Also forgets the URI. Call it when the file is corrupt or the system has evicted it. */
   deleteImage(key: ImageKey): Promise<void>;
   listUncachedPhotoIds(shareId: string, photoIds: readonly string[]): Promise<string[]>;
   listCachedShareIds(): Promise<string[]>;
@@ -126,7 +127,7 @@ export function createPreviewCache(
     );
   }
 
-  async function loadImage(key: ImageKey, options: LoadOptions): Promise<string> {
+  async function ensureFile(key: ImageKey, options: LoadOptions): Promise<string> {
     const images = getShareImages(key.shareId);
     const path = getFilePath(key);
     let uri = await fileStore.getDisplayUri(path);
@@ -142,14 +143,18 @@ export function createPreviewCache(
     return uri;
   }
 
+  function findLoadedUri(key: ImageKey): string | undefined {
+    return imagesByShareId.get(key.shareId)?.uris.get(getFilePath(key));
+  }
+
   return {
-    loadImage,
-    findLoadedUri: (key) => imagesByShareId.get(key.shareId)?.uris.get(getFilePath(key)),
+    findLoadedUri,
+    loadImage: async (key, options) => findLoadedUri(key) ?? ensureFile(key, options),
     listCachedShareIds: () => fileStore.listDirectory(CACHE_DIRECTORY),
 
     async prefetchImages(keys, signal) {
       for (const key of keys) {
-        await loadImage(key, { priority: 'background', signal });
+        await ensureFile(key, { priority: 'background', signal });
       }
     },
 

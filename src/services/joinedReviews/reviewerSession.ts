@@ -1,5 +1,4 @@
 import type { VoteValue } from '@shortroll/contract';
-import { Mutex } from 'async-mutex';
 
 import type { Database, SqlReader } from '@/database/database';
 import { listJoinedNotes } from '@/database/joinedNoteRepository';
@@ -55,31 +54,26 @@ export async function createReviewerSession(
     ...(await loadContent(database, shareId)),
     review: initialReview,
   });
-  // Reloads and vote writes exclude each other, so a reload finds each vote in SQLite or here.
-  const unsavedVotes = new Set<OwnVote>();
-  const mutex = new Mutex();
+  // These take precedence over a reload, which may have read SQLite before their writes.
+  const sessionVotes = new Map<string, OwnVote>();
 
-  function reloadContent(review?: JoinedReview): Promise<void> {
-    return mutex.runExclusive(async () => {
-      const content = await loadContent(database, shareId);
-      const votesByPhotoId = new Map(content.votesByPhotoId);
-      unsavedVotes.forEach((vote) => votesByPhotoId.set(vote.photoId, vote));
-      store.setState((state) =>
-        mergeStoredReview(state, { ...content, votesByPhotoId, review: review ?? state.review }),
-      );
-    });
+  async function reloadContent(review: JoinedReview): Promise<void> {
+    const content = await loadContent(database, shareId);
+    const votesByPhotoId = new Map([...content.votesByPhotoId, ...sessionVotes]);
+    store.setState((state) => mergeStoredReview(state, { ...content, votesByPhotoId, review }));
   }
 
   async function saveVote(vote: OwnVote): Promise<void> {
     const votesByPhotoId = new Map(store.getState().votesByPhotoId).set(vote.photoId, vote);
     store.setState({ votesByPhotoId });
-    unsavedVotes.add(vote);
+    sessionVotes.set(vote.photoId, vote);
     try {
-      await mutex.runExclusive(() =>
-        joinedReviews.saveVote(shareId, vote).finally(() => unsavedVotes.delete(vote)),
-      );
+      await joinedReviews.saveVote(shareId, vote);
     } catch (error) {
-      await reloadContent();
+      if (sessionVotes.get(vote.photoId) === vote) {
+        sessionVotes.delete(vote.photoId);
+        await reloadContent(store.getState().review);
+      }
       throw error;
     }
   }
@@ -113,8 +107,7 @@ export async function createReviewerSession(
       if (previousVote) {
         store.setState({ undoStack: undoStack.slice(0, -1) });
         showPhoto(previousVote.photoId);
-        // A copy, because the original may still be in `unsavedVotes`.
-        await saveVote({ ...previousVote });
+        await saveVote(previousVote);
       }
     },
 
@@ -125,7 +118,7 @@ export async function createReviewerSession(
 
     async finishRound() {
       const { listedRoundNumber } = store.getState();
-      await mutex.runExclusive(() => joinedReviews.finishRound(shareId, listedRoundNumber));
+      await joinedReviews.finishRound(shareId, listedRoundNumber);
       const { review } = store.getState();
       const finishedRoundNumber = Math.max(review.finishedRoundNumber, listedRoundNumber);
       store.setState({ review: { ...review, finishedRoundNumber }, isOverviewShown: true });

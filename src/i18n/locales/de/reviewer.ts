@@ -2,7 +2,7 @@ import type { Translations } from '../../messageTypes';
 
 export const reviewerMessages: Translations['reviewer'] = {
   join: {
-    title: 'Mit abstimmen',
+    title: 'Abstimmung beitreten',
     invitedTitle: 'Du bist eingeladen',
     message: 'Gib den Code vom Host ein oder füge den Link ein. Du brauchst kein Konto.',
     invitedMessage: 'Gib deinen Namen ein und hilf, die besten Fotos zu finden. Ganz ohne Konto.',

@@ -123,16 +123,6 @@ describe('previewCache', () => {
     expect(await request).toMatchObject({ code: 'timeout' });
   });
 
-  it('downloads a file again after the system has emptied the cache', async () => {
-    const { requestImage, platform, transfers } = await createTestCache(completeTransfer);
-    await requestImage('photo-1');
-    platform.fileStore.files.clear();
-
-    await requestImage('photo-1');
-
-    expect(transfers).toHaveLength(2);
-  });
-
   it('leaves no file when a share is cleared during its downloads', async () => {
     const { previewCache, platform, shareId, transfers, requestImage, reachPreviewLimit } =
       await createTestCache();
@@ -162,6 +152,16 @@ describe('offlineDownloads', () => {
       photoCount: 10,
       error: null,
     });
+  });
+
+  it('downloads the files again after the system has emptied the cache', async () => {
+    const { offlineDownloads, platform, shareId } = await createTestCache(completeTransfer);
+    await offlineDownloads.startDownload(shareId);
+    platform.fileStore.files.clear();
+
+    await offlineDownloads.startDownload(shareId);
+
+    expect(platform.fileStore.files.size).toBe(20);
   });
 
   it('continues after one photo has failed', async () => {

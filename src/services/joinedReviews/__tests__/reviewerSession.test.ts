@@ -49,6 +49,15 @@ describe('voting', () => {
     expect(listDecisions(session)).toEqual(['keep', 'undecided', 'undecided']);
   });
 
+  it('queues each write at once, ahead of later statements', async () => {
+    const { session, listOutbox } = await createTestSession();
+
+    void session.castVote('photo-1', 'keep');
+    void session.castVote('photo-2', 'skip');
+
+    expect(await listOutbox()).toHaveLength(2);
+  });
+
   it('reverts a vote whose write fails', async () => {
     const { session, joinedReviews } = await createTestSession();
     await session.castVote('photo-1', 'keep');
