@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
 import { Button, Screen, Text, TopBar, type IconName } from '@/components/ui';
 import type { LabeledAction } from '@/components/ui/TextLink';
 import { useIsSyncDelayed } from '@/hooks/projects/useIsSyncDelayed';
@@ -18,7 +19,7 @@ import {
 } from '@/store/reviewerStore';
 import { SPACING } from '@/theme';
 
-import { PhotoFan } from './PhotoFan';
+import { PreviewImage, UnavailableImageIcon } from './PreviewImage';
 
 interface OverviewProps {
   icon: IconName;
@@ -30,7 +31,7 @@ interface OverviewProps {
 
 function Overview({ icon, photoIds, title, message, action }: OverviewProps): ReactNode {
   const { t } = useTranslation();
-  const { showRound } = useReviewerSession();
+  const { shareId, showRound } = useReviewerSession();
   const reviewTitle = useReviewerState((state) => state.review.title);
   useAnnouncement(title);
 
@@ -50,7 +51,18 @@ function Overview({ icon, photoIds, title, message, action }: OverviewProps): Re
         </>
       }
     >
-      <PhotoFan icon={icon} photoIds={photoIds} />
+      <PhotoCardFan
+        icon={icon}
+        photoIds={photoIds}
+        renderImage={(photoId) => (
+          <PreviewImage
+            shareId={shareId}
+            photoId={photoId}
+            contentFit="cover"
+            fallback={<UnavailableImageIcon />}
+          />
+        )}
+      />
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>

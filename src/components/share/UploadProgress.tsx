@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
+import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
 import { useTranslation } from '@/i18n';
 import type { ShareOverview } from '@/services/sharing/shareOverview';
 import { SPACING } from '@/theme';
@@ -10,12 +10,6 @@ import { SPACING } from '@/theme';
 interface UploadProgressProps {
   overview: ShareOverview;
   isInterrupted: boolean;
-}
-
-/** Uploads run only in the foreground, so the screen lock would interrupt them. */
-function ScreenWakeLock(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 export function UploadProgress({ overview, isInterrupted }: UploadProgressProps): ReactNode {
