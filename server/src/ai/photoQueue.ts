@@ -20,8 +20,8 @@ export function enqueueAnalysisJobs(transaction: Transaction, photoCount: number
 }
 
 /**
- * graphile-worker keeps the job of a killed worker locked for 4 hours. So each lease gets a
- * recovery job, which is due when the lease expires.
+ * The job of a killed worker stays locked far longer than a lease. So each lease gets a recovery
+ * job, which is due when the lease expires.
  */
 async function leaseWithRecoveryJob(
   transaction: Transaction,
