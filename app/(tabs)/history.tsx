@@ -1,9 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen, TabHeader } from '@/components/ui';
-import { useTranslation } from '@/i18n';
-
-export default function HistoryRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.history')} />}>{null}</Screen>;
-}
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

@@ -13,12 +13,13 @@ import {
   LibraryAccessError,
   OutOfSpaceError,
 } from './deviceChecks';
-import type {
-  AlbumExportOutput,
-  ExportFile,
-  ExportFormat,
-  ExportJob,
-  FileExportOutput,
+import {
+  throwIfAborted,
+  type AlbumExportOutput,
+  type ExportFile,
+  type ExportFormat,
+  type ExportJob,
+  type FileExportOutput,
 } from './exportJob';
 import { exportZip } from './zip/zipExport';
 
@@ -79,6 +80,7 @@ export function createExportService(core: CoreServices): ExportService {
 
   async function runJob(format: ExportFormat, job: ExportJob): Promise<ExportResult> {
     const output = await writeOutput(format, job);
+    throwIfAborted(job.signal);
     const omittedIds = new Set(output.omissions.map(({ photo }) => photo.id));
     const exportedPhotoIds = job.photos.map(({ id }) => id).filter((id) => !omittedIds.has(id));
     if (exportedPhotoIds.length > 0) {
