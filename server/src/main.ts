@@ -1,4 +1,7 @@
+import type { Logger } from 'pino';
+
 import { createServer } from './createServer';
+import { closeDatabase } from './database/database';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createDependencies } from './dependencies';
 import { startWorker } from './jobs/worker';
@@ -12,9 +15,23 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
+function exitWithError(error: unknown): never {
+  createLogger('error', process.stderr).error({ err: error }, 'Server failed');
+  process.exit(1);
+}
+
+/** Node would print these errors without redaction. */
+function handleProcessErrors(logger: Logger): void {
+  process.on('uncaughtException', exitWithError);
+  // graphile-worker does not await the query that ends a job. Its rejection during a database
+  // outage must not end the process; `unlockStaleJobs` runs the job again.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+}
+
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL);
+  handleProcessErrors(logger);
   const dependencies = await createDependencies(settings, logger);
   await migrateDatabase(dependencies.database, logger);
 
@@ -31,12 +48,7 @@ async function runServer(): Promise<void> {
   }, SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([server?.close(), worker?.stop()]);
   await dependencies.photoAnalyzer.close();
-  await dependencies.database.$client.end();
+  await closeDatabase(dependencies.database);
 }
 
-try {
-  await runServer();
-} catch (error) {
-  createLogger('error', process.stderr).error({ err: error }, 'Server failed');
-  process.exit(1);
-}
+await runServer().catch(exitWithError);

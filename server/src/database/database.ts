@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
@@ -8,6 +10,9 @@ import type { Settings } from '../settings';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Releases the locks of a process that lost its network inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+/** Detects a database host that stopped answering. The system default is 2 hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const CLOSE_POLL_INTERVAL_MS = 10;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
@@ -22,6 +27,7 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An `error` event without a listener ends the process. The pool replaces broken connections.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection removed'));
@@ -29,6 +35,14 @@ export function connectDatabase(settings: Settings, logger: Logger): Database {
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection failed'));
   });
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Finishes every query first. `pool.end` alone drops those that still wait for a connection. */
+export async function closeDatabase({ $client: pool }: Database): Promise<void> {
+  while (pool.waitingCount > 0) {
+    await setTimeout(CLOSE_POLL_INTERVAL_MS);
+  }
+  await pool.end();
 }
 
 /** Use this and not `database.transaction`, which leaks its connection when `BEGIN` fails. */

@@ -10,11 +10,13 @@ import {
 } from '../entitlements/googlePlayJobs';
 import { DELETE_FILES_TASK, runFileDeletionJob } from '../storage/fileDeletion';
 import { deleteExpiredData } from './deleteExpiredData';
+import { unlockStaleJobs } from './jobQueue';
 import { createWorkerLogger } from './workerLogger';
 
 const GENERAL_CONCURRENCY = 4;
 
 const GENERAL_CRONTAB = `
+* * * * * unlockStaleJobs ?max=1
 */10 * * * * deleteExpiredData ?max=1
 0 4 * * * recordVoidedPurchases ?max=10&fill=1d
 `;
@@ -30,6 +32,7 @@ interface Worker {
 function createGeneralTasks(dependencies: ServerDependencies): TaskList {
   return {
     [DELETE_FILES_TASK]: (payload) => runFileDeletionJob(dependencies.storage, payload),
+    unlockStaleJobs: () => unlockStaleJobs(dependencies.database),
     deleteExpiredData: () => deleteExpiredData(dependencies),
     [ACKNOWLEDGE_PURCHASE_TASK]: (payload) => runAcknowledgementJob(dependencies, payload),
     recordVoidedPurchases: () => recordVoidedPurchases(dependencies),
@@ -51,6 +54,7 @@ export function createWorkerOptions(dependencies: ServerDependencies): RunnerOpt
 
 /** Analysis has its own runner, so that it never occupies the job slots of file deletion. */
 export async function startWorker(dependencies: ServerDependencies): Promise<Worker> {
+  await unlockStaleJobs(dependencies.database);
   const options = createWorkerOptions(dependencies);
   const generalRunner = await run({
     ...options,

@@ -6,6 +6,8 @@ import type { FileStorage } from './fileStorage';
 
 export const DELETE_FILES_TASK = 'deleteFiles';
 const DELETION_CONCURRENCY = 16;
+/** The job is the only record of its files, so its retries must outlast any storage outage. */
+const MAX_DELETION_ATTEMPTS = 1000;
 
 const payloadSchema = z.object({ keys: z.array(z.string()) });
 
@@ -16,7 +18,8 @@ export async function enqueueFileDeletion(
   options?: JobOptions,
 ): Promise<void> {
   if (keys.length > 0) {
-    await enqueueJob(database, DELETE_FILES_TASK, { keys }, options);
+    const jobOptions = { ...options, maxAttempts: MAX_DELETION_ATTEMPTS };
+    await enqueueJob(database, DELETE_FILES_TASK, { keys }, jobOptions);
   }
 }
 

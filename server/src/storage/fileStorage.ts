@@ -7,8 +7,8 @@ import type { DriverContract } from 'flydrive/types';
 import { HttpError } from '../http/httpError';
 import type { Settings } from '../settings';
 
-/** Two attempts stay within the app's timeout. */
-const S3_TIMEOUT_MS = 6000;
+/** Two attempts stay within the app's timeout. From 6000 ms, the AWS SDK would add 3 s to each. */
+const S3_TIMEOUT_MS = 5000;
 const S3_MAX_ATTEMPTS = 2;
 
 /** Private file storage. Every method rejects with `storage_unavailable`. */

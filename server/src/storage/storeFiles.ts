@@ -46,7 +46,8 @@ export async function storeFiles(
   } catch (error) {
     // After a database error the commit may have succeeded, so only the delayed job may delete.
     if (error instanceof HttpError) {
-      await enqueueFileDeletion(database, keys, { jobKey });
+      // The delayed job stays too, because the store can still complete a write that timed out.
+      await enqueueFileDeletion(database, keys);
     }
     throw error;
   }
