@@ -53,8 +53,7 @@ export function createAuthService(dependencies: ServerDependencies): AuthService
     return computeHmac(settings.SECRET_KEY, `code:${code}:${email}`);
   }
 
-  async function issueCode(email: string): Promise<string> {
-    const code = generateSignInCode();
+  async function storeCode(email: string, code: string): Promise<void> {
     await saveSignInCode(database, {
       emailHmac: computeEmailHmac(email),
       codeHmac: computeCodeHmac(email, code),
@@ -62,7 +61,6 @@ export function createAuthService(dependencies: ServerDependencies): AuthService
       isUsed: false,
       expiresAt: addMilliseconds(getCurrentTime(), SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
     });
-    return code;
   }
 
   async function recordFailure(transaction: Transaction, storedCode: SignInCodeRow): Promise<void> {
@@ -110,13 +108,15 @@ export function createAuthService(dependencies: ServerDependencies): AuthService
           throw new HttpError('rate_limited', 'Too many sign-in codes requested');
         }
       }
-      const code = await issueCode(email);
+      const code = generateSignInCode();
       try {
         await mailer.sendMail({ to: email, ...renderSignInEmail(code, language) });
       } catch (error) {
         await refundLimit(database, emailLimit);
         throw error;
       }
+      // Stored after the delivery, so that a failed resend leaves the previous code valid.
+      await storeCode(email, code);
     },
 
     async verifyCode(email, code) {
