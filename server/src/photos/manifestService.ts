@@ -1,11 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ManifestPhoto } from '@shortroll/contract';
+import { MAX_PHOTOS_PER_PROJECT, type ManifestPhoto } from '@shortroll/contract';
 
 import type { Transaction } from '../database/database';
+import { HttpError } from '../http/httpError';
 import { deletePreviews } from '../previews/previewDeletion';
-import { listManifestPhotos, updatePhotos, upsertManifestPhotos } from './photoRepository';
+import {
+  countPhotosWithTombstones,
+  listManifestPhotos,
+  updatePhotos,
+  upsertManifestPhotos,
+} from './photoRepository';
 import type { PhotoRow } from './photoTables';
+
+/** Dropped photos stay as tombstones, so repeated edits would otherwise add rows without limit. */
+const MAX_PHOTOS_WITH_TOMBSTONES = 5 * MAX_PHOTOS_PER_PROJECT;
 
 function hasChanged(photo: ManifestPhoto, storedPhoto: PhotoRow | undefined): boolean {
   return !isDeepStrictEqual({ ...storedPhoto, ...photo }, storedPhoto);
@@ -29,6 +38,11 @@ export async function replaceManifest(
     .filter((photo) => hasChanged(photo, storedPhotoById.get(photo.photoId)))
     .sort((left, right) => left.sortIndex - right.sortIndex);
   await upsertManifestPhotos(transaction, shareId, changedPhotos);
+
+  if ((await countPhotosWithTombstones(transaction, shareId)) > MAX_PHOTOS_WITH_TOMBSTONES) {
+    const message = `A share has at most ${MAX_PHOTOS_WITH_TOMBSTONES} current and dropped photos`;
+    throw new HttpError('storage_quota_exceeded', message);
+  }
 }
 
 /** Gives the photos with AI fields a new version, so that reviewers receive or drop the fields. */

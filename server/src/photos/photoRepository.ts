@@ -36,6 +36,13 @@ export async function countManifestPhotos(database: Queryable, shareId: string):
   return database.$count(sharedPhotos, isInManifest(shareId));
 }
 
+export async function countPhotosWithTombstones(
+  database: Queryable,
+  shareId: string,
+): Promise<number> {
+  return database.$count(sharedPhotos, eq(sharedPhotos.shareId, shareId));
+}
+
 export async function upsertManifestPhotos(
   transaction: Transaction,
   shareId: string,

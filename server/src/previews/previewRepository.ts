@@ -22,7 +22,7 @@ export async function sumStoredBytes(database: Queryable, userId: string): Promi
     .select({ byteCount: sum(sharedPhotos.byteCount) })
     .from(sharedPhotos)
     .innerJoin(shares, eq(shares.id, sharedPhotos.shareId))
-    .where(eq(shares.hostUserId, userId));
+    .where(and(eq(shares.hostUserId, userId), isNotNull(sharedPhotos.previewId)));
   return Number(getOnlyRow(rows).byteCount);
 }
 

@@ -80,11 +80,11 @@ export function createShareService(dependencies: ServerDependencies): ShareServi
         const needsUpload =
           getShareStatus(share, getCurrentTime()) === 'expired' &&
           (await listPhotoIdsWithoutPreview(transaction, share.id)).length > 0;
-        return {
-          ...request,
-          expiresAt: computeExpiryTime(request.expiryDays),
-          status: needsUpload ? 'uploading' : share.status,
-        };
+        const changes = { ...request, expiresAt: computeExpiryTime(request.expiryDays) };
+        // With its old `lastUploadAt`, the share would count as an abandoned upload at once.
+        return needsUpload
+          ? { ...changes, status: 'uploading', lastUploadAt: getCurrentTime() }
+          : changes;
       }),
 
     activateShare: (host) =>

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, beforeEach, expect, it } from 'vitest';
 
 import { runInParallel } from '../../../test/support/apiClient';
@@ -45,4 +47,15 @@ it('makes an extended share upload again once its previews are deleted', async (
   const response = await share.sendRequest('PATCH', '', { expiryDays: 7 });
 
   expect(response.body).toMatchObject({ status: 'uploading', code: share.code });
+});
+
+it('keeps the previews of an extended share that has further photos to upload', async () => {
+  const share = await createTestShare(server, { photoCount: 1, expiryDays: 1 });
+  const photos = [...share.photos, { photoId: randomUUID(), sortIndex: 1 }];
+  await share.sendRequest('PUT', '/photos', { photos });
+  server.advanceTime(2 * DAY_MS);
+
+  await share.sendRequest('PATCH', '', { expiryDays: 7 });
+
+  expect(await countFilesAfter(HOUR_MS)).toBe(2);
 });

@@ -4,7 +4,11 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { requireSuccess } from '../../../test/support/apiClient';
 import { startTestServer } from '../../../test/support/testServer';
-import { createShareWithReviewer, uploadPreviews } from '../../../test/support/testShares';
+import {
+  createShareWithReviewer,
+  createUploadingShare,
+  uploadPreviews,
+} from '../../../test/support/testShares';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -98,4 +102,19 @@ describe('a dropped photo', () => {
       votes: [{ photoId, value: 'keep' }],
     });
   });
+});
+
+it('refuses a manifest that takes the share past 5,000 current and dropped photos', async () => {
+  const share = await createUploadingShare(server, { photoCount: 1 });
+  const outcomes = [];
+
+  for (let editIndex = 0; editIndex < 5; editIndex += 1) {
+    const photos = Array.from({ length: 1000 }, (_, sortIndex) => ({
+      photoId: randomUUID(),
+      sortIndex,
+    }));
+    outcomes.push((await share.sendRequest('PUT', '/photos', { photos })).outcome);
+  }
+
+  expect(outcomes).toEqual(['204', '204', '204', '204', '409 storage_quota_exceeded']);
 });
