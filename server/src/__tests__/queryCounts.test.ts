@@ -22,6 +22,12 @@ it('answers an unchanged poll with 1 query', async () => {
   expect(await countQueries(reviewer.getState)).toBe(1);
 });
 
+it('answers a poll that finds only a vote with 3 queries', async () => {
+  await reviewer.sendRequest('PUT', `/votes/${photoId}`, { value: 'skip' });
+
+  expect(await countQueries((version) => reviewer.getState(version - 1))).toBe(3);
+});
+
 it('stores a vote with 2 queries', async () => {
   expect(
     await countQueries(() => reviewer.sendRequest('PUT', `/votes/${photoId}`, { value: 'keep' })),

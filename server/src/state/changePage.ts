@@ -44,13 +44,13 @@ export async function loadChangePage(
   if (sinceVersion === latestVersion) {
     return { ...NO_CHANGES, version: latestVersion, hasMore: false };
   }
-  const query = {
+  const changes = await listChanges(database, {
     shareId: member.share.id,
     reviewerId: member.role === 'reviewer' ? member.reviewerId : undefined,
     // A phone is ahead of the server after a restore from backup, and then starts again.
     sinceVersion: sinceVersion > latestVersion ? 0 : sinceVersion,
     untilVersion: latestVersion,
-  };
-  const changes = await listChanges(database, query, MAX_CHANGES_PER_PAGE + 1);
+    rowLimit: MAX_CHANGES_PER_PAGE + 1,
+  });
   return truncateToPage(changes, latestVersion);
 }
