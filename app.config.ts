@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import englishStrings from './locales/en.json';
 
@@ -46,7 +47,7 @@ const privacyManifests: PrivacyManifest = {
   })),
 };
 
-/** Everything that does not depend on the server's address. The dev entry points re-export it. */
+/** Everything that does not depend on the environment. The dev entry points import it. */
 export const baseConfig: ExpoConfig = {
   name: 'Shortroll',
   slug: 'shortroll',
@@ -120,10 +121,28 @@ function parseApiUrl(value = ''): URL {
   return url;
 }
 
+function parsePrivacyPolicyUrl(value = ''): string {
+  if (!z.url({ protocol: /^https$/ }).safeParse(value).success) {
+    throw new Error(`PRIVACY_POLICY_URL must be an HTTPS URL, received "${value}"`);
+  }
+  return value;
+}
+
+function parseSupportEmail(value = ''): string {
+  if (!z.email().safeParse(value).success) {
+    throw new Error(`SUPPORT_EMAIL must be an email address, received "${value}"`);
+  }
+  return value;
+}
+
 function createReleaseConfig(apiUrl: URL): ExpoConfig {
   return {
     ...baseConfig,
-    extra: { apiUrl: apiUrl.origin },
+    extra: {
+      apiUrl: apiUrl.origin,
+      privacyPolicyUrl: parsePrivacyPolicyUrl(process.env.PRIVACY_POLICY_URL),
+      supportEmail: parseSupportEmail(process.env.SUPPORT_EMAIL),
+    },
     ios: { ...baseConfig.ios, associatedDomains: [`applinks:${apiUrl.hostname}`] },
     android: {
       ...baseConfig.android,

@@ -27,6 +27,8 @@ async function runTool(name: string, toolArguments: string[]): Promise<string> {
     env: {
       ...process.env,
       API_URL: `https://${API_HOST}`,
+      PRIVACY_POLICY_URL: `https://${API_HOST}/privacy`,
+      SUPPORT_EMAIL: `support@${API_HOST}`,
       CI: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',

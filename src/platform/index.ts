@@ -1,3 +1,4 @@
+import type { AppConfig } from './interfaces/appConfig';
 import type { Billing } from './interfaces/billing';
 import type { ForegroundMonitor, NetworkMonitor } from './interfaces/deviceMonitors';
 import type { FileStore } from './interfaces/fileStore';
@@ -9,6 +10,7 @@ import type { SqlConnection } from './interfaces/sqlConnection';
 import type { Clipboard, Haptics, ShareSheet } from './interfaces/systemUi';
 import type { TokenStore } from './interfaces/tokenStore';
 
+export type * from './interfaces/appConfig';
 export type * from './interfaces/billing';
 export type * from './interfaces/deviceMonitors';
 export type * from './interfaces/fileStore';
@@ -21,8 +23,7 @@ export type * from './interfaces/systemUi';
 export type * from './interfaces/tokenStore';
 
 /** Everything that the app needs from the device. Each entry point supplies one. */
-export interface Platform {
-  apiUrl: string;
+export interface Platform extends AppConfig {
   appVersion: string;
   /** Returns a version 4 UUID from a cryptographically secure source. */
   createUuid(): string;
@@ -31,6 +32,10 @@ export interface Platform {
   openSqlConnection(): Promise<SqlConnection>;
   /** Drops the decoded images that are not on screen. */
   clearImageMemoryCache(): Promise<void>;
+  /** Opens `url` in another app. Rejects when no installed app handles it. */
+  openUrl(url: string): Promise<void>;
+  /** Applies to the system's own UI, such as the share sheet, prompts and text menus. */
+  setSystemAppearance(appearance: 'light' | 'dark' | 'system'): void;
   billing: Billing;
   clipboard: Clipboard;
   fileStore: FileStore;

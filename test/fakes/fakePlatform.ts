@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Platform, SqlConnection } from '@/platform';
 
+import { EXAMPLE_CONTACTS } from '../../dev/fakes/exampleContacts';
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createFakeFileStore } from './fakeFileStore';
 import { createFakeImageProcessor } from './fakeImageProcessor';
@@ -28,6 +29,7 @@ export function createFakePlatform(overrides: Partial<Platform> = {}) {
   let clipboardText = '';
 
   const platform = {
+    ...EXAMPLE_CONTACTS,
     // Not an HTTP URL, so that an unmocked request fails without opening a socket.
     apiUrl: 'unreachable://api',
     appVersion: '1.0.0',
@@ -35,6 +37,8 @@ export function createFakePlatform(overrides: Partial<Platform> = {}) {
     getLanguageTags: () => ['en-US'],
     openSqlConnection: () => (connection ??= openSqlJsConnection()),
     clearImageMemoryCache: async () => {},
+    openUrl: async () => {},
+    setSystemAppearance() {},
     billing: createFakeBilling({
       tokenStore,
       createUuid: randomUUID,

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { Platform, TokenStore } from '@/platform';
 
+import { EXAMPLE_CONTACTS } from '../../fakes/exampleContacts';
 import { createFakeBilling } from '../../fakes/fakeBilling';
 import type { SystemNotices } from '../phone/systemNotices';
 import type { SettingsStore } from '../settingsStore';
@@ -35,6 +36,7 @@ export function createBrowserPlatform(
   const tokenStore = createBrowserTokenStore();
 
   return {
+    ...EXAMPLE_CONTACTS,
     apiUrl,
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     createUuid,
@@ -42,6 +44,8 @@ export function createBrowserPlatform(
     openSqlConnection: () => openBrowserSqlConnection(settingsStore),
     // expo-image has no cache of its own in a browser.
     clearImageMemoryCache: async () => {},
+    openUrl: async (url) => systemNotices.showNotice({ title: 'Link', text: url }),
+    setSystemAppearance() {},
     billing: createFakeBilling({
       tokenStore,
       createUuid,

@@ -1,5 +1,5 @@
 export interface SystemNotice {
-  title: 'Share sheet' | 'Settings' | 'Limited access';
+  title: 'Share sheet' | 'Settings' | 'Limited access' | 'Link';
   text: string;
 }
 

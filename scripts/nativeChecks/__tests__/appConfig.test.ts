@@ -2,30 +2,44 @@ import { afterEach, expect, it, vi } from 'vitest';
 
 import createConfig from '../../../app.config';
 
-function createConfigFor(nodeEnvironment: string, apiUrl: string | undefined) {
-  vi.stubEnv('NODE_ENV', nodeEnvironment);
-  vi.stubEnv('API_URL', apiUrl);
+const RELEASE_ENVIRONMENT = {
+  NODE_ENV: 'production',
+  API_URL: 'https://api.example.com/',
+  PRIVACY_POLICY_URL: 'https://example.com/privacy',
+  SUPPORT_EMAIL: 'support@example.com',
+};
+
+function createConfigWith(overrides: Record<string, string | undefined>) {
+  for (const [name, value] of Object.entries({ ...RELEASE_ENVIRONMENT, ...overrides })) {
+    vi.stubEnv(name, value);
+  }
   return createConfig();
 }
 
 afterEach(() => vi.unstubAllEnvs());
 
 it('needs no API_URL in development', () => {
-  expect(createConfigFor('development', undefined).extra).toBeUndefined();
+  expect(createConfigWith({ NODE_ENV: 'development', API_URL: undefined }).extra).toBeUndefined();
 });
 
-it('stores API_URL without a trailing slash', () => {
-  expect(createConfigFor('production', 'https://api.example.com/').extra).toEqual({
+it('stores the addresses, and API_URL without a trailing slash', () => {
+  expect(createConfigWith({}).extra).toEqual({
     apiUrl: 'https://api.example.com',
+    privacyPolicyUrl: 'https://example.com/privacy',
+    supportEmail: 'support@example.com',
   });
 });
 
 it.each([
-  undefined,
-  'api.example.com',
-  'http://api.example.com',
-  'https://api.example.com:8443',
-  'https://api.example.com/v1',
-])('rejects API_URL %s in production', (apiUrl) => {
-  expect(() => createConfigFor('production', apiUrl)).toThrow('API_URL must be an HTTPS origin');
+  ['API_URL', undefined],
+  ['API_URL', 'api.example.com'],
+  ['API_URL', 'http://api.example.com'],
+  ['API_URL', 'https://api.example.com:8443'],
+  ['API_URL', 'https://api.example.com/v1'],
+  ['PRIVACY_POLICY_URL', undefined],
+  ['PRIVACY_POLICY_URL', 'http://example.com/privacy'],
+  ['SUPPORT_EMAIL', undefined],
+  ['SUPPORT_EMAIL', 'mailto:support@example.com'],
+])('rejects %s %s in production', (name, value) => {
+  expect(() => createConfigWith({ [name]: value })).toThrow(`${name} must be`);
 });

@@ -17,6 +17,7 @@ import {
 } from '@/hooks/reviewer/useReviewerSession';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { useSupportEmail } from '@/hooks/useSupportEmail';
 import { useTranslation } from '@/i18n';
 import { createThemedStyles, ForcedDarkTheme, RADII, SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -83,6 +84,12 @@ function PhotoNotes({ photoId }: { photoId: string }): ReactNode {
       ? t('notes.photoNumber', { number: photoIndex + 1 })
       : t('reviewer.photoRemoved');
   const { scrollViewProps, requestScroll } = useScrollToNewNote();
+  const { reportContent } = useSupportEmail();
+  const reportAction = {
+    icon: 'flag-outline',
+    label: t('settings.support.report'),
+    onPress: () => reportContent({ shareId, photoId }),
+  } as const;
 
   function sendNote(text: string): Promise<unknown> {
     requestScroll();
@@ -91,7 +98,7 @@ function PhotoNotes({ photoId }: { photoId: string }): ReactNode {
 
   return (
     <Screen
-      header={<TopBar title={t('notes.title')} subtitle={photoLabel} />}
+      header={<TopBar title={t('notes.title')} subtitle={photoLabel} action={reportAction} />}
       footer={<ReplyComposer autoFocus={notes.length === 0} onSend={sendNote} />}
     >
       <ScrollView

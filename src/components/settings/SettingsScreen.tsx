@@ -10,6 +10,7 @@ import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 
 import { AppearanceRow } from './AppearanceRow';
+import { PrivacyPolicyRow, SupportGroup } from './ExternalLinkRows';
 import { LanguageRow } from './LanguageRow';
 import { ProRow } from './ProRow';
 
@@ -40,8 +41,10 @@ export function SettingsScreen(): ReactNode {
           hasChevron
           onPress={() => router.navigate('/settings/privacy')}
         />
+        <PrivacyPolicyRow />
         <DeleteCloudDataRow />
       </RowGroup>
+      <SupportGroup />
       <SignOutGroup />
       <View>
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { OverlayStoreContext } from '@/hooks/useOverlayStore';
@@ -18,6 +18,7 @@ export function AppProviders({
   const appearance = useStore(preferences.store, (state) => state.appearance);
   const languagePreference = useStore(preferences.store, (state) => state.language);
   const systemColorScheme = useSystemColorScheme();
+  useEffect(() => platform.setSystemAppearance(appearance), [platform, appearance]);
 
   // Android keeps the app alive when the device language changes, so render again on each return.
   useStore(deviceStatus, (status) => status.isForeground);

@@ -3,8 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance, Linking } from 'react-native';
 
-import type { Platform } from '@/platform';
+import type { AppConfig, Platform } from '@/platform';
 
 import { createBilling } from './billing';
 import { createForegroundMonitor, createNetworkMonitor } from './deviceMonitors';
@@ -18,17 +19,25 @@ import { createTokenStore } from './tokenStore';
 
 const DATABASE_NAME = 'shortroll.db';
 
-function getConfiguredApiUrl(): string {
-  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') {
-    throw new Error('extra.apiUrl is missing: build with API_URL set, or run `npm run dev:phone`');
+function getConfigValue(key: keyof AppConfig): string {
+  const value: unknown = Constants.expoConfig?.extra?.[key];
+  if (typeof value !== 'string') {
+    throw new Error(`extra.${key} is missing: build with API_URL set, or run "npm run dev:phone"`);
   }
-  return apiUrl;
+  return value;
 }
 
-export function createNativePlatform(apiUrl = getConfiguredApiUrl()): Platform {
+function getReleaseConfig(): AppConfig {
   return {
-    apiUrl,
+    apiUrl: getConfigValue('apiUrl'),
+    privacyPolicyUrl: getConfigValue('privacyPolicyUrl'),
+    supportEmail: getConfigValue('supportEmail'),
+  };
+}
+
+export function createNativePlatform(config = getReleaseConfig()): Platform {
+  return {
+    ...config,
     appVersion: Constants.expoConfig?.version ?? '',
     createUuid: randomUUID,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
@@ -36,6 +45,9 @@ export function createNativePlatform(apiUrl = getConfiguredApiUrl()): Platform {
     async clearImageMemoryCache() {
       await Image.clearMemoryCache();
     },
+    openUrl: (url) => Linking.openURL(url),
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     billing: createBilling(),
     clipboard: createClipboard(),
     fileStore: createFileStore(),

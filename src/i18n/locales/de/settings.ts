@@ -57,6 +57,17 @@ export const settingsMessages: Translations['settings'] = {
         'Der Kaufbeleg des Stores oder dein Zugangscode. Deine Zahlungsdaten sieht Shortroll nie.',
     },
   },
+  privacyPolicy: 'Datenschutzerklärung',
+  support: {
+    title: 'Hilfe',
+    contact: 'Support kontaktieren',
+    report: 'Foto oder Notiz melden',
+    contactSubject: 'Shortroll-Support',
+    reportSubject: 'Inhalt in Shortroll melden',
+    reportPrompt:
+      'Beschreibe, um welches Foto oder welche Notiz es geht und was damit nicht stimmt:',
+    noMailApp: 'Es ist keine Mail-App eingerichtet. Wir haben %{email} für dich kopiert.',
+  },
   licenses: {
     title: 'Open-Source-Lizenzen',
     introduction:

@@ -55,6 +55,16 @@ export const settingsMessages = {
         'The store’s receipt or your access code. Shortroll never sees your payment details.',
     },
   },
+  privacyPolicy: 'Privacy policy',
+  support: {
+    title: 'Help',
+    contact: 'Contact support',
+    report: 'Report a photo or note',
+    contactSubject: 'Shortroll support',
+    reportSubject: 'Shortroll content report',
+    reportPrompt: 'Tell us which photo or note this is about, and what is wrong with it:',
+    noMailApp: 'No mail app is set up. We copied %{email} for you.',
+  },
   licenses: {
     title: 'Open-source licenses',
     introduction:

@@ -57,6 +57,16 @@ export const settingsMessages: Translations['settings'] = {
         'El recibo de la tienda o tu código de acceso. Shortroll nunca ve tus datos de pago.',
     },
   },
+  privacyPolicy: 'Política de privacidad',
+  support: {
+    title: 'Ayuda',
+    contact: 'Contactar con soporte',
+    report: 'Denunciar una foto o nota',
+    contactSubject: 'Soporte de Shortroll',
+    reportSubject: 'Denuncia de contenido en Shortroll',
+    reportPrompt: 'Cuéntanos de qué foto o nota se trata y cuál es el problema:',
+    noMailApp: 'No hay ninguna app de correo configurada. Hemos copiado %{email}.',
+  },
   licenses: {
     title: 'Licencias de código abierto',
     introduction:

@@ -56,6 +56,16 @@ export const settingsMessages: Translations['settings'] = {
       message: '스토어 영수증 또는 액세스 코드. Shortroll은 결제 정보를 볼 수 없어요.',
     },
   },
+  privacyPolicy: '개인정보 처리방침',
+  support: {
+    title: '도움말',
+    contact: '문의하기',
+    report: '사진이나 메모 신고하기',
+    contactSubject: 'Shortroll 문의',
+    reportSubject: 'Shortroll 콘텐츠 신고',
+    reportPrompt: '어떤 사진이나 메모인지, 무엇이 문제인지 알려 주세요:',
+    noMailApp: '설정된 메일 앱이 없어요. %{email} 주소를 복사했어요.',
+  },
   licenses: {
     title: '오픈소스 라이선스',
     introduction:

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Appearance } from 'react-native';
 
 import { createNativePlatform } from '../createNativePlatform';
 
@@ -13,30 +14,42 @@ jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-fast-tflite', () => ({}));
 jest.mock('react-native-nitro-image', () => ({}));
 
-function setConfiguredApiUrl(apiUrl: string | undefined) {
-  Constants.expoConfig = { name: 'Shortroll', slug: 'shortroll', extra: { apiUrl } };
+const CONFIG = {
+  apiUrl: 'https://api.example.com',
+  privacyPolicyUrl: 'https://example.com/privacy',
+  supportEmail: 'support@example.com',
+};
+
+function setConfigExtra(extra: typeof CONFIG | undefined) {
+  Constants.expoConfig = { name: 'Shortroll', slug: 'shortroll', extra };
 }
 
-it('reads the API address from the app configuration', () => {
-  setConfiguredApiUrl('https://api.example.com');
+it('reads the addresses from the app configuration', () => {
+  setConfigExtra(CONFIG);
 
-  expect(createNativePlatform().apiUrl).toBe('https://api.example.com');
+  expect(createNativePlatform()).toMatchObject(CONFIG);
 });
 
 it('names API_URL when no address is configured', () => {
-  setConfiguredApiUrl(undefined);
+  setConfigExtra(undefined);
 
   expect(() => createNativePlatform()).toThrow('API_URL');
 });
 
-it('accepts an address from the entry point', () => {
-  setConfiguredApiUrl(undefined);
+it('accepts the addresses from the entry point', () => {
+  setConfigExtra(undefined);
 
-  expect(createNativePlatform('http://localhost:3000').apiUrl).toBe('http://localhost:3000');
+  expect(createNativePlatform(CONFIG)).toMatchObject(CONFIG);
 });
 
 it('returns the language tags in order of preference', () => {
-  setConfiguredApiUrl('https://api.example.com');
+  expect(createNativePlatform(CONFIG).getLanguageTags()).toEqual(['ko-KR', 'en-US']);
+});
 
-  expect(createNativePlatform().getLanguageTags()).toEqual(['ko-KR', 'en-US']);
+it('removes the color scheme override for the system appearance', () => {
+  const setColorSchemeSpy = jest.spyOn(Appearance, 'setColorScheme');
+
+  createNativePlatform(CONFIG).setSystemAppearance('system');
+
+  expect(setColorSchemeSpy).toHaveBeenCalledWith('unspecified');
 });
