@@ -36,8 +36,13 @@ export function AskAgainSheet({
     isIncluded[section] ? sections[section] : [],
   );
   const roundNumber = overview.share?.roundNumber ?? 1;
+  const isPublished = Boolean(overview.share?.shortlistPhotoIds);
   const roundStart = useShareAction(
     async () => {
+      if (isPublished) {
+        // A reviewer's app opens on a published shortlist, which would hide the round.
+        await sharing.unpublishShortlist(projectId);
+      }
       await sharing.startRound(projectId, photoIds);
       onClose();
     },
@@ -67,6 +72,7 @@ export function AskAgainSheet({
       {isFollowUpRoundPending(overview) && (
         <Notice tone="warning" message={t('results.round.replaces', { roundNumber })} />
       )}
+      {isPublished && <Notice tone="warning" message={t('results.round.unpublishes')} />}
       <SyncNotice share={overview.share} offlineMessage={t('results.round.offline')} />
       {roundStart.errorMessage !== null && (
         <Notice tone="danger" message={roundStart.errorMessage} />

@@ -83,7 +83,7 @@ export function DraftGrid({ editor }: { editor: DraftEditor }): ReactNode {
     ({ key, photoIds }: DraftSection) => (
       <SectionHeader
         title={t(`results.draft.${draft.decision}.${key}`)}
-        detail={formatNumber(photoIds.length)}
+        detail={`· ${formatNumber(photoIds.length)}`}
         style={styles.inset}
       />
     ),

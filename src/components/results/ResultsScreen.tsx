@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { Notice, Screen, TopBar } from '@/components/ui';
+import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { useResultsRefresh } from '@/hooks/results/useResultsRefresh';
 import { useShareAccess } from '@/hooks/results/useShareAccess';
 import { useProjectState } from '@/hooks/useProjectStore';
@@ -9,7 +9,6 @@ import { useTranslation } from '@/i18n';
 import { countVotes } from '@/services/results/classification';
 import { isFollowUpRoundPending, type ResultsOverview } from '@/services/results/resultsOverview';
 import { listPhotos } from '@/store/projectStore';
-import { useTheme } from '@/theme';
 
 import { NoVotesView } from './NoVotesView';
 import { OverviewLoader } from './OverviewLoader';
@@ -26,7 +25,6 @@ function RoundNotice({ overview }: { overview: ResultsOverview }): ReactNode {
   const { roundNumber, roundPhotoIds } = overview.share;
   return (
     <Notice
-      tone="accent"
       icon="repeat"
       title={t('results.round.title', { roundNumber })}
       message={t('results.round.progress', { count: roundPhotoIds.length })}
@@ -36,7 +34,6 @@ function RoundNotice({ overview }: { overview: ResultsOverview }): ReactNode {
 
 function ResultsView({ overview }: { overview: ResultsOverview }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const refresh = useResultsRefresh();
   const { votingStatus } = useShareAccess(overview);
   const isOpen = votingStatus === 'open';
@@ -50,13 +47,7 @@ function ResultsView({ overview }: { overview: ResultsOverview }): ReactNode {
       header={<TopBar title={t('results.title')} />}
       footer={<ResultsFooter />}
       refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          tintColor={colors.textSecondary}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surface}
-          onRefresh={refresh.runAction}
-        />
+        <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
       }
     >
       {(hasVotes || isOpen) && (

@@ -106,6 +106,8 @@ export const resultsMessages: Translations['results'] = {
       one: 'Du hast bei %{count} Foto nachgefragt.',
       other: 'Du hast bei %{count} Fotos nachgefragt.',
     },
+    unpublishes:
+      'Deine Auswahl wird dafür zurückgezogen. Du kannst sie danach wieder veröffentlichen.',
     replaces: 'Das ersetzt Runde %{roundNumber}, mit der noch nicht alle fertig sind.',
     offline: 'Du bist offline. Verbinde dich, um eine Runde zu starten.',
   },

@@ -14,8 +14,8 @@ export const resultsMessages = {
     edit: 'Change target',
     title: 'How many photos?',
     message: {
-      one: 'Pick a size for your shortlist. This project has %{count} photo.',
-      other: 'Pick a size for your shortlist. This project has %{count} photos.',
+      one: 'Choose how many make the final shortlist. This project has %{count} photo.',
+      other: 'Choose how many make the final shortlist. This project has %{count} photos.',
     },
     label: 'Target',
     invalid: 'Enter a number from 1 to %{limit}.',
@@ -35,7 +35,7 @@ export const resultsMessages = {
   closed: {
     title: 'This review is closed',
     message: 'No one voted. Reopen it, or draft a shortlist on your own.',
-    notice: 'The votes stay here. Reopen it to ask again or publish.',
+    notice: 'The votes stay on this phone. Reopen the review to ask again or publish.',
     action: 'Open sharing',
   },
   offline: 'You’re offline. New votes arrive when you reconnect.',
@@ -107,6 +107,7 @@ export const resultsMessages = {
       one: 'You asked again about %{count} photo.',
       other: 'You asked again about %{count} photos.',
     },
+    unpublishes: 'This unpublishes your shortlist. You can publish it again afterward.',
     replaces: 'This replaces round %{roundNumber}, which not everyone has finished.',
     offline: 'You’re offline. Connect to start a round.',
   },
@@ -122,7 +123,7 @@ export const resultsMessages = {
     },
     skip: {
       title: { one: 'Let go of %{count} photo', other: 'Let go of %{count} photos' },
-      message: 'Tap a photo to keep it after all. Nothing is deleted.',
+      message: 'Tap one to keep it. Nothing is deleted.',
       proposed: 'Let go',
       alternatives: 'Staying',
     },
@@ -156,7 +157,7 @@ export const resultsMessages = {
     },
     reasons: {
       favorite: 'Group favorite',
-      more_keep_votes: 'Leans keep',
+      more_keep_votes: 'Ahead in votes',
       best_of_similar: 'Best of similar shots',
       suggested_keep: 'AI pick',
       covers_scene: 'Covers its scene',
@@ -198,8 +199,8 @@ export const resultsMessages = {
     success: {
       title: 'Shortlist published',
       message: {
-        one: 'Everyone in the review can now see your photo.',
-        other: 'Everyone in the review can now see your %{count} photos.',
+        one: 'Reviewers can now see your photo.',
+        other: 'Reviewers can now see your %{count} photos.',
       },
     },
   },

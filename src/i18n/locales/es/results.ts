@@ -105,6 +105,7 @@ export const resultsMessages: Translations['results'] = {
       one: 'Volviste a preguntar por %{count} foto.',
       other: 'Volviste a preguntar por %{count} fotos.',
     },
+    unpublishes: 'Esto retira tu selección. Podrás volver a publicarla después.',
     replaces: 'Sustituye a la ronda %{roundNumber}, que no todos han terminado.',
     offline: 'Sin conexión. Conéctate para empezar una ronda.',
   },

@@ -93,6 +93,7 @@ export const resultsMessages: Translations['results'] = {
     started: '리뷰어에게 새 라운드가 표시돼요',
     title: '%{roundNumber}라운드 진행 중',
     progress: { other: '사진 %{count}장을 다시 물었어요.' },
+    unpublishes: '최종 선택 공개가 취소돼요. 나중에 다시 공개할 수 있어요.',
     replaces: '아직 모두가 마치지 않은 %{roundNumber}라운드를 대체해요.',
     offline: '오프라인이에요. 라운드를 시작하려면 연결해 주세요.',
   },
