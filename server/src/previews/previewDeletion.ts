@@ -3,16 +3,12 @@ import { listManifestPhotos, updatePhotos } from '../photos/photoRepository';
 import type { PhotoRow } from '../photos/photoTables';
 import { enqueueFileDeletion } from '../storage/fileDeletion';
 import { addMilliseconds, DAY_MS } from '../time';
-import { getPreviewKey, PREVIEW_VARIANTS } from './previewKeys';
+import { listPreviewKeys } from './previewKeys';
 import { lockShareWithStalePreviews } from './previewRepository';
 
 const EXPIRED_SHARE_RETENTION_MS = 7 * DAY_MS;
 const UNFINISHED_UPLOAD_RETENTION_MS = DAY_MS;
 const NO_PREVIEW = { previewId: null, width: 0, height: 0, byteCount: 0 };
-
-function listFileKeys({ previewId }: PhotoRow): string[] {
-  return previewId ? PREVIEW_VARIANTS.map((variant) => getPreviewKey(previewId, variant)) : [];
-}
 
 /** Requires the share's row lock. A job deletes the files after the commit. */
 export async function deletePreviews(
@@ -22,7 +18,8 @@ export async function deletePreviews(
 ): Promise<void> {
   const photosWithPreview = photos.filter((photo) => photo.previewId !== null);
   await updatePhotos(transaction, shareId, photosWithPreview, NO_PREVIEW);
-  await enqueueFileDeletion(transaction, photosWithPreview.flatMap(listFileKeys));
+  const keys = photosWithPreview.flatMap((photo) => listPreviewKeys(photo.previewId));
+  await enqueueFileDeletion(transaction, keys);
 }
 
 export async function deleteAllPreviews(transaction: Transaction, shareId: string): Promise<void> {

@@ -1,9 +1,12 @@
 import { and, eq, exists, isNotNull, isNull, lt, or, sum } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { getOnlyRow, type Queryable, type Transaction } from '../database/database';
 import { isInManifest } from '../photos/photoRepository';
-import { sharedPhotos } from '../photos/photoTables';
+import { sharedPhotos, type PhotoRow } from '../photos/photoTables';
 import { shares } from '../shares/shareTables';
+
+export type NewPreview = Pick<PhotoRow, 'photoId' | 'previewId' | 'width' | 'height' | 'byteCount'>;
 
 export async function listPhotoIdsWithoutPreview(
   database: Queryable,
@@ -15,6 +18,22 @@ export async function listPhotoIdsWithoutPreview(
     .where(and(isInManifest(shareId), isNull(sharedPhotos.previewId)))
     .orderBy(sharedPhotos.sortIndex);
   return rows.map((row) => row.photoId);
+}
+
+/** Requires the share's row lock. Returns undefined when the photo is not in the manifest. */
+export async function replacePreview(
+  transaction: Transaction,
+  { shareId, photoId, ...changes }: NewPreview & Pick<PhotoRow, 'shareId' | 'version'>,
+): Promise<{ previousPreviewId: string | null } | undefined> {
+  const previous = alias(sharedPhotos, 'previous');
+  const isPrevious = and(eq(previous.shareId, shareId), eq(previous.photoId, photoId));
+  const [photo] = await transaction
+    .update(sharedPhotos)
+    .set(changes)
+    .from(previous)
+    .where(and(isInManifest(shareId), eq(sharedPhotos.photoId, photoId), isPrevious))
+    .returning({ previousPreviewId: previous.previewId });
+  return photo;
 }
 
 export async function sumStoredBytes(database: Queryable, userId: string): Promise<number> {

@@ -7,15 +7,18 @@ import { lockUser } from '../accounts/accountRepository';
 import type { Transaction } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { findManifestPhoto, updatePhotos } from '../photos/photoRepository';
-import type { PhotoRow } from '../photos/photoTables';
 import { createPhotoNotFoundError, createShareNotFoundError } from '../shares/shareErrors';
-import { lockShare, setLastUploadTime } from '../shares/shareRepository';
+import { recordUpload } from '../shares/shareRepository';
+import { enqueueFileDeletion } from '../storage/fileDeletion';
 import { storeFiles } from '../storage/storeFiles';
-import { deletePreviews } from './previewDeletion';
 import { encodePreview, encodeThumbnail } from './previewImage';
-import { getPreviewKey, type PreviewVariant } from './previewKeys';
-import { listPhotoIdsWithoutPreview, sumStoredBytes } from './previewRepository';
+import { getPreviewKey, listPreviewKeys, type PreviewVariant } from './previewKeys';
+import {
+  listPhotoIdsWithoutPreview,
+  replacePreview,
+  sumStoredBytes,
+  type NewPreview,
+} from './previewRepository';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -23,27 +26,6 @@ interface PreviewService {
   uploadPreview(host: ShareHost, photoId: string, upload: Buffer): Promise<void>;
   listMissingPreviews(shareId: string): Promise<MissingPreviews>;
   readPreview(previewId: string, variant: PreviewVariant): Promise<Uint8Array>;
-}
-
-/** Takes the account and share locks, and returns the photo if it may receive a preview. */
-async function lockUploadTarget(
-  transaction: Transaction,
-  host: ShareHost,
-  photoId: string,
-): Promise<PhotoRow> {
-  await lockUser(transaction, host.userId);
-  const share = await lockShare(transaction, host.share.id);
-  if (!share) {
-    throw createShareNotFoundError();
-  }
-  if (share.status === 'revoked') {
-    throw new HttpError('conflict', 'A revoked share accepts no previews');
-  }
-  const photo = await findManifestPhoto(transaction, share.id, photoId);
-  if (!photo) {
-    throw createPhotoNotFoundError(photoId);
-  }
-  return photo;
 }
 
 export function createPreviewService(dependencies: ServerDependencies): PreviewService {
@@ -57,9 +39,35 @@ export function createPreviewService(dependencies: ServerDependencies): PreviewS
     }
   }
 
+  /** An account's uploads run this one at a time, so it uses few statements. A throw rolls all back. */
+  async function attachPreview(
+    transaction: Transaction,
+    host: ShareHost,
+    preview: NewPreview,
+  ): Promise<void> {
+    const shareId = host.share.id;
+    await lockUser(transaction, host.userId);
+    const share = await recordUpload(transaction, shareId, getCurrentTime());
+    if (!share) {
+      throw createShareNotFoundError();
+    }
+    if (share.status === 'revoked') {
+      throw new HttpError('conflict', 'A revoked share accepts no previews');
+    }
+    const photo = await replacePreview(transaction, {
+      ...preview,
+      shareId,
+      version: share.version,
+    });
+    if (!photo) {
+      throw createPhotoNotFoundError(preview.photoId);
+    }
+    await enqueueFileDeletion(transaction, listPreviewKeys(photo.previousPreviewId));
+    await assertWithinQuota(transaction, host.userId);
+  }
+
   return {
     async uploadPreview(host, photoId, upload) {
-      const shareId = host.share.id;
       const previewId = randomUUID();
       const { contents, width, height } = await encodePreview(upload);
       const thumbnail = await encodeThumbnail(contents);
@@ -68,13 +76,9 @@ export function createPreviewService(dependencies: ServerDependencies): PreviewS
         { key: getPreviewKey(previewId, 'preview'), contents },
         { key: getPreviewKey(previewId, 'thumbnail'), contents: thumbnail },
       ];
-      await storeFiles(dependencies, files, async (transaction) => {
-        const photo = await lockUploadTarget(transaction, host, photoId);
-        await deletePreviews(transaction, shareId, [photo]);
-        await updatePhotos(transaction, shareId, [photo], { previewId, width, height, byteCount });
-        await setLastUploadTime(transaction, shareId, getCurrentTime());
-        await assertWithinQuota(transaction, host.userId);
-      });
+      await storeFiles(dependencies, files, (transaction) =>
+        attachPreview(transaction, host, { photoId, previewId, width, height, byteCount }),
+      );
     },
 
     async listMissingPreviews(shareId) {

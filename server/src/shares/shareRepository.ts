@@ -83,12 +83,18 @@ export async function updateShareDetails(
   return getOnlyRow(rows);
 }
 
-export async function setLastUploadTime(
+/** Takes the share's row lock and reserves one version, in the statement that sets `lastUploadAt`. */
+export async function recordUpload(
   transaction: Transaction,
   shareId: string,
   lastUploadAt: Date,
-): Promise<void> {
-  await transaction.update(shares).set({ lastUploadAt }).where(eq(shares.id, shareId));
+): Promise<Pick<ShareRow, 'status' | 'version'> | undefined> {
+  const [share] = await transaction
+    .update(shares)
+    .set({ lastUploadAt, version: sql`${shares.version} + 1` })
+    .where(eq(shares.id, shareId))
+    .returning({ status: shares.status, version: shares.version });
+  return share;
 }
 
 /**
