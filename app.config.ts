@@ -97,6 +97,8 @@ export const baseConfig: ExpoConfig = {
         preventAutomaticLimitedAccessAlert: true,
       },
     ],
+    // With enforced contrast, the three-button bar would stay light below the dark screens.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -1,15 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SystemBars } from './SystemBars';
 import { ColorSchemeContext } from './useTheme';
 
-/** Renders a screen, its status bar, its sheets and its dialogs dark in either appearance. */
+/** Renders a screen, the system bars, its sheets and its dialogs dark in either appearance. */
 export function ForcedDarkTheme({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   return (
     <ColorSchemeContext value="dark">
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <SystemBars />}
       {children}
     </ColorSchemeContext>
   );

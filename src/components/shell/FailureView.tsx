@@ -1,10 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { createThemedStyles, SPACING, useTheme } from '@/theme';
+import { createThemedStyles, SPACING, SystemBars } from '@/theme';
 
 interface FailureViewProps {
   failure: 'startup' | 'render';
@@ -14,11 +13,10 @@ interface FailureViewProps {
 /** Replaces the whole app, so it depends on neither the router nor the services. */
 export function FailureView({ failure, onRetry }: FailureViewProps): ReactNode {
   const styles = useStyles();
-  const { colorScheme } = useTheme();
   const { t } = useTranslation();
   return (
     <View style={styles.screen}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       <EmptyState
         icon="bandage"
         tone="warning"

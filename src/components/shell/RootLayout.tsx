@@ -1,11 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { use, useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { useTheme } from '@/theme';
+import { SystemBars, useTheme } from '@/theme';
 
 import { AppOptionsContext } from './appOptions';
 import { RootStack } from './RootStack';
@@ -13,7 +12,7 @@ import { ToastHost } from './ToastHost';
 
 export function RootLayout(): ReactNode {
   const { Wrapper } = use(AppOptionsContext);
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
@@ -21,7 +20,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <Wrapper>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       <GestureHandlerRootView>
         <KeyboardProvider>
           <BottomSheetModalProvider>
