@@ -29,7 +29,7 @@ export function handleError(
 ): void {
   const { statusCode, code, message } = convertToHttpError(error);
   if (statusCode >= 500) {
-    request.log.error({ err: error }, 'Request failed');
+    request.log.error({ code, err: error }, 'Request failed');
   }
   reply.code(statusCode).send({ code, message } satisfies ErrorResponse);
 }
