@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   transparent: '#00000000',
   accent: '#FF6B57',
   onAccent: '#24130F',
+  textHighlight: '#FF6B5766',
   keep: '#3DD598',
   onKeep: '#10231A',
   /** Dims the screen behind a dialog or a sheet, and dims a skipped photo. */

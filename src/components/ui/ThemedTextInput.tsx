@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type RefAttributes,
 } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALES, useTheme } from '@/theme';
 
@@ -58,7 +58,10 @@ export function ThemedTextInput(inputProps: ThemedTextInputProps): ReactNode {
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS tints the caret with this color and lightens it for the highlight. Android draws it as is.
+      selectionColor={Platform.OS === 'android' ? colors.textHighlight : colors.accent}
       {...inputProps}
     />
   );

@@ -1,6 +1,6 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createHaptics, createShareSheet } from '../systemUi';
 
@@ -24,20 +24,28 @@ it('shares text in the message field, which both platforms read', async () => {
   expect(shareSpy).toHaveBeenCalledWith({ message: 'Join my review' });
 });
 
-it.each(['success', 'error'] as const)('plays %s as notification feedback', (effect) => {
-  jest.mocked(notificationAsync).mockResolvedValue();
+describe('haptics', () => {
+  const isAndroid = Platform.OS === 'android';
+  const nativePlayer = jest.mocked(isAndroid ? performAndroidHapticsAsync : notificationAsync);
 
-  createHaptics().playEffect(effect);
+  it.each([
+    ['success', isAndroid ? 'confirm' : 'success'],
+    ['error', isAndroid ? 'reject' : 'error'],
+  ] as const)("plays %s as the system's %s feedback", (effect, expectedType) => {
+    nativePlayer.mockResolvedValue();
 
-  expect(notificationAsync).toHaveBeenLastCalledWith(effect);
-});
+    createHaptics().playEffect(effect);
 
-it('handles the rejection of a failed haptic effect', () => {
-  const rejection = Promise.reject(new Error('No vibrator'));
-  const catchSpy = jest.spyOn(rejection, 'catch');
-  jest.mocked(selectionAsync).mockReturnValue(rejection);
+    expect(nativePlayer).toHaveBeenLastCalledWith(expectedType);
+  });
 
-  createHaptics().playEffect('selection');
+  it('handles the rejection of a failed effect', () => {
+    const rejection = Promise.reject(new Error('Haptics are not supported'));
+    const catchSpy = jest.spyOn(rejection, 'catch');
+    nativePlayer.mockReturnValue(rejection);
 
-  expect(catchSpy).toHaveBeenCalled();
+    createHaptics().playEffect('success');
+
+    expect(catchSpy).toHaveBeenCalled();
+  });
 });
