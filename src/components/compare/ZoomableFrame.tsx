@@ -7,6 +7,7 @@ import {
   clampZoom,
   fitImage,
   NO_ZOOM,
+  reconcileImageSize,
   type Size,
   type Zoom,
 } from '@/components/pager/pagerGeometry';
@@ -62,11 +63,14 @@ export function ZoomableFrame({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} onLayout={handleLayout} style={StyleSheet.absoluteFill}>
         <Animated.View testID="compare-frame" style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <View style={[StyleSheet.absoluteFill, isZoomed && imageSize && HIGH_RESOLUTION_FRAME]}>
+          <View
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, isZoomed && imageSize && HIGH_RESOLUTION_FRAME]}
+          >
             <AssetImage
               assetId={assetId}
               size="full"
-              onLoad={({ source }) => onImageSizeChange(source)}
+              onLoad={({ source }) => onImageSizeChange(reconcileImageSize(imageSize, source))}
               onError={() => onImageSizeChange(null)}
             />
           </View>

@@ -1,5 +1,5 @@
 import type { ImageLoadEventData } from 'expo-image';
-import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -16,7 +16,7 @@ import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 import { getCardPose, type StackMotion } from './cardPose';
 import { DecisionStamp } from './DecisionStamp';
-import { fitImage, type Size } from './pagerGeometry';
+import { fitImage, reconcileImageSize, type Size } from './pagerGeometry';
 import { DOUBLE_TAP_SCALE } from './useZoomGestures';
 
 /** The tilt of a card that has moved by the width of the viewport. */
@@ -64,7 +64,11 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
     () =>
       renderImage(
         photoId,
-        ({ source }) => setImageState({ imageSize: source, hasLoaded: true }),
+        ({ source }) =>
+          setImageState((state) => ({
+            imageSize: reconcileImageSize(state.imageSize, source),
+            hasLoaded: true,
+          })),
         // Without an image size the card fills the viewport, which leaves room for the message.
         () => setImageState({ imageSize: undefined, hasLoaded: false }),
       ),
@@ -84,6 +88,8 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
     }
   }, [isCurrent, hasLoaded, width, height, currentCardSize]);
 
+  // The stamps are transparent at rest, so they mount after the photo.
+  const hasStamps = useDeferredValue(true, false);
   const tiltPerPoint = useReducedMotion() ? 0 : MAX_TILT_DEGREES / viewportWidth;
   const pose = useDerivedValue(() => getCardPose(index, motion.get(), viewportWidth));
   const poseStyle = useAnimatedStyle(() => {
@@ -95,12 +101,15 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
   return (
     <View
       testID={isCurrent ? 'current-card' : undefined}
+      collapsable={false}
       aria-hidden={!isCurrent}
       style={[styles.slot, !isCurrent && styles.inactive]}
     >
       <Animated.View style={[{ width, height }, poseStyle]}>
         <View style={[styles.clip, !isFullScreen && styles.rounded]}>
-          <View style={[styles.imageFrame, isZoomed && HIGH_RESOLUTION_FRAME]}>{image}</View>
+          <View collapsable={false} style={[styles.imageFrame, isZoomed && HIGH_RESOLUTION_FRAME]}>
+            {image}
+          </View>
         </View>
         {decision !== 'undecided' && !isZoomed && (
           <Badge
@@ -112,8 +121,12 @@ export const PhotoCard = memo(function PhotoCard(props: PhotoCardProps): ReactNo
             style={styles.decisionLabel}
           />
         )}
-        <DecisionStamp decision="keep" pose={pose} viewportWidth={viewportWidth} />
-        <DecisionStamp decision="skip" pose={pose} viewportWidth={viewportWidth} />
+        {hasStamps && (
+          <>
+            <DecisionStamp decision="keep" pose={pose} viewportWidth={viewportWidth} />
+            <DecisionStamp decision="skip" pose={pose} viewportWidth={viewportWidth} />
+          </>
+        )}
       </Animated.View>
     </View>
   );

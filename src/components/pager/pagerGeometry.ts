@@ -18,6 +18,7 @@ export const SWIPE_DIRECTIONS: Record<SwipeDecision, number> = { keep: 1, skip: 
 export const COMMIT_WIDTH_FRACTION = 0.25;
 
 const MAX_ZOOM_SCALE = 4;
+const ASPECT_RATIO_TOLERANCE = 0.01;
 /** In points per second. */
 const MIN_FLICK_VELOCITY = 500;
 const MIN_FLICK_DISTANCE = 16;
@@ -53,6 +54,18 @@ export function fitImage(image: Size | undefined, bounds: Size): Size {
   }
   const scale = Math.min(bounds.width / image.width, bounds.height / image.height);
   return { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+}
+
+/**
+ * Returns `knownSize` unless `loadedSize` has another shape. expo-image reloads on each resize and
+ * reports a rounded size, so a frame that followed every report could resize and reload endlessly.
+ */
+export function reconcileImageSize(knownSize: Size | null | undefined, loadedSize: Size): Size {
+  if (!knownSize?.width || !knownSize.height) {
+    return loadedSize;
+  }
+  const ratioChange = (loadedSize.width * knownSize.height) / (loadedSize.height * knownSize.width);
+  return Math.abs(ratioChange - 1) < ASPECT_RATIO_TOLERANCE ? knownSize : loadedSize;
 }
 
 /** Changes the scale while `focalPoint`, in viewport coordinates, stays on the same pixel. */

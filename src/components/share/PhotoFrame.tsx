@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fitImage } from '@/components/pager/pagerGeometry';
+import { fitImage, reconcileImageSize } from '@/components/pager/pagerGeometry';
 import { AssetImage } from '@/components/photo/AssetImage';
 import { Icon } from '@/components/ui';
 import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
@@ -32,7 +32,7 @@ export function PhotoFrame({ photoId, maxHeight }: PhotoFrameProps): ReactNode {
           assetId={photo.assetId}
           size="full"
           fallback={<Icon name="image-outline" size={32} color="textSecondary" />}
-          onLoad={({ source }) => setDecodedSize(source)}
+          onLoad={({ source }) => setDecodedSize(reconcileImageSize(decodedSize ?? photo, source))}
         />
       </View>
     </View>

@@ -1,4 +1,11 @@
-import { clampZoom, fitImage, NO_ZOOM, resolveSwipe, zoomAtPoint } from '../pagerGeometry';
+import {
+  clampZoom,
+  fitImage,
+  NO_ZOOM,
+  reconcileImageSize,
+  resolveSwipe,
+  zoomAtPoint,
+} from '../pagerGeometry';
 
 const VIEWPORT = { width: 400, height: 600 };
 
@@ -46,5 +53,23 @@ describe('clampZoom', () => {
     const zoom = clampZoom({ scale: 2, x: 500, y: 500 }, { width: 400, height: 200 }, VIEWPORT);
 
     expect(zoom).toEqual({ scale: 2, x: 200, y: 0 });
+  });
+});
+
+describe('reconcileImageSize', () => {
+  const librarySize = { width: 4032, height: 3024 };
+
+  it('ignores the rounding of a downsampled image', () => {
+    expect(reconcileImageSize(librarySize, { width: 1122, height: 843 })).toBe(librarySize);
+  });
+
+  it('follows a rotation that the library did not report', () => {
+    const loadedSize = { width: 843, height: 1122 };
+
+    expect(reconcileImageSize(librarySize, loadedSize)).toBe(loadedSize);
+  });
+
+  it('replaces an unknown size', () => {
+    expect(reconcileImageSize({ width: 0, height: 0 }, librarySize)).toBe(librarySize);
   });
 });
