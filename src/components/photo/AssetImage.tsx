@@ -1,5 +1,5 @@
-import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { Image, type ImageErrorEventData, type ImageProps } from 'expo-image';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAssetProblem } from '@/hooks/photo/useAssetProblem';
@@ -20,7 +20,7 @@ interface AssetImageProps extends Pick<
 }
 
 /** Fills its parent, which supplies the accessibility label. */
-export function AssetImage({
+export const AssetImage = memo(function AssetImage({
   assetId,
   size,
   contentFit = size === 'full' ? 'contain' : 'cover',
@@ -33,6 +33,11 @@ export function AssetImage({
   const isFullSize = size === 'full';
   const { problem, handleLoadError, retryLoad } = useAssetProblem(assetId);
   const { isDownloading, markLoaded } = useCloudDownload(isFullSize ? assetId : null);
+
+  function handleError(event: ImageErrorEventData): void {
+    void handleLoadError();
+    onError?.(event);
+  }
 
   if (problem !== null && fallback) {
     return fallback;
@@ -47,7 +52,11 @@ export function AssetImage({
 
   return (
     <>
-      {isDownloading && <CloudDownloadView />}
+      {isDownloading && (
+        <CloudDownloadView
+          onTimeout={() => handleError({ error: `The download of assetId ${assetId} timed out` })}
+        />
+      )}
       <Image
         testID={`${size}-image`}
         accessibilityLabel=""
@@ -62,12 +71,9 @@ export function AssetImage({
           markLoaded();
           onLoad?.(event);
         }}
-        onError={(event) => {
-          void handleLoadError();
-          onError?.(event);
-        }}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, IconCircle, Skeleton, Text, type IconName } from '@/components/ui';
+import { useDownloadTimeout } from '@/hooks/photo/useDownloadTimeout';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation, type TranslationKey } from '@/i18n';
@@ -72,9 +73,10 @@ export function AssetProblemIcon({ problem }: { problem: AssetProblem }): ReactN
   );
 }
 
-export function CloudDownloadView(): ReactNode {
+export function CloudDownloadView({ onTimeout }: { onTimeout: () => void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  useDownloadTimeout(onTimeout);
   return (
     <View style={[styles.placeholder, styles.padded]}>
       <Skeleton radius={0} style={StyleSheet.absoluteFill} />

@@ -4,8 +4,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AssetImage } from '../AssetImage';
 
-async function renderImage(libraryState: Partial<FakePhotoLibrary>) {
+async function renderImage(libraryState: Partial<FakePhotoLibrary>, isOnline = true) {
   const services = await createTestServices();
+  services.platform.networkMonitor.setValue(isOnline);
   Object.assign(services.platform.photoLibrary, { assets: createTestAssets(1), ...libraryState });
   await renderComponent(<AssetImage assetId="asset-0" size="full" />, { services });
   return services.platform.photoLibrary;
@@ -35,8 +36,23 @@ describe('AssetImage', () => {
   it('reports a download from iCloud', async () => {
     await renderImage({ cloudAssetIds: new Set(['asset-0']) });
 
-    expect(screen.getByText('Downloading from iCloud…')).toBeOnTheScreen();
+    expect(await screen.findByText('Downloading from iCloud…')).toBeOnTheScreen();
   });
+
+  it.each([
+    { isOnline: false, timeoutMs: 2000 },
+    { isOnline: true, timeoutMs: 60_000 },
+  ])(
+    'ends a download without an event after $timeoutMs ms when isOnline is $isOnline',
+    async ({ isOnline, timeoutMs }) => {
+      await renderImage({ cloudAssetIds: new Set(['asset-0']) }, isOnline);
+      await screen.findByText('Downloading from iCloud…');
+
+      await act(() => jest.advanceTimersByTimeAsync(timeoutMs));
+
+      expect(screen.getByText('Still in iCloud')).toBeOnTheScreen();
+    },
+  );
 
   it('opens the system settings when access is denied', async () => {
     const library = await renderImage({ permission: 'denied', openSystemSettings: jest.fn() });
