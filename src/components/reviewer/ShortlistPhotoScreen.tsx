@@ -1,5 +1,5 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,9 @@ import { ForcedDarkTheme, SPACING } from '@/theme';
 
 import { PreviewImage, UnavailableImageIcon } from './PreviewImage';
 import { EmptyShortlist } from './ShortlistScreen';
+
+/** Since iOS 26 the swipe-back gesture starts anywhere, and would compete with paging and panning. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
 
 interface ViewerPageProps {
   photoId: string;
@@ -105,6 +108,7 @@ export function ShortlistPhotoScreen(): ReactNode {
 
   return (
     <ForcedDarkTheme>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Screen header={<TopBar backIcon="close" title={t('reviewer.shortlist.title')} />}>
         {photos.length === 0 ? (
           <EmptyShortlist />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Chip, IconButton, Sheet, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
@@ -25,6 +26,8 @@ function ExpiryForm({ initialDays, onSave }: ExpiryFormProps): ReactNode {
   const { getTime } = useServices();
   const [expiryDays, setExpiryDays] = useState(initialDays);
   const closingDate = formatDate(getTime() + expiryDays * millisecondsInDay, 'long');
+  const durationLabel = t('common.duration.days', { count: expiryDays });
+  useAnnouncement(durationLabel);
 
   return (
     <>
@@ -36,8 +39,8 @@ function ExpiryForm({ initialDays, onSave }: ExpiryFormProps): ReactNode {
           isDisabled={expiryDays <= MIN_EXPIRY_DAYS}
           onPress={() => setExpiryDays(expiryDays - 1)}
         />
-        <View aria-live="polite" style={styles.value}>
-          <Text variant="title">{t('common.duration.days', { count: expiryDays })}</Text>
+        <View style={styles.value}>
+          <Text variant="title">{durationLabel}</Text>
           <Text variant="small" color="textSecondary" align="center">
             {t('share.expiry.until', { date: closingDate })}
           </Text>

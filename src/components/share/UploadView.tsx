@@ -72,7 +72,7 @@ export function UploadView({ share, overview }: UploadViewProps): ReactNode {
         </>
       }
     >
-      <View aria-live="polite" style={styles.heading}>
+      <View collapsable={false} aria-live="polite" style={styles.heading}>
         <Text role="heading" variant="heading">
           {t(isInterrupted ? 'share.upload.interruptedTitle' : 'share.upload.title')}
         </Text>

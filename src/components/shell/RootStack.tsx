@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,13 +10,15 @@ import { useTheme } from '@/theme';
 /** These routes rise from the bottom. A native modal would cover the sheets and the toasts. */
 const MODAL_ROUTE_PATTERN = /^(new-project|join|sign-in|pro|pro\/index)$/;
 
-/** On these routes the swipe-back gesture would compete with the pager's right swipe. */
-const PAGER_ROUTE_PATTERN = /^(projects|reviews)\//;
+/** These screens disable swipe-back in their own stack, and this stack would then take the swipe. */
+const PAGER_PATH_PATTERN =
+  /^(projects|reviews)\/[^/]+(\/(compare|results\/pager|shortlist-photo))?$/;
 
 export function RootStack(): ReactNode {
   const { colors, colorScheme } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isSheetOpen = useStore(useOverlayStore(), (state) => state.openSheetCount > 0);
+  const isPagerShown = PAGER_PATH_PATTERN.test(useSegments().join('/'));
 
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -39,7 +41,7 @@ export function RootStack(): ReactNode {
             return {
               headerShown: false,
               animation: isMotionReduced ? 'fade' : animation,
-              gestureEnabled: !PAGER_ROUTE_PATTERN.test(route.name),
+              gestureEnabled: !isPagerShown,
             };
           }}
         />

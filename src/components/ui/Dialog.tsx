@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -44,6 +45,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  // A native modal would otherwise cover a screen that a deep link opens.
+  const isVisible = useIsFocused() && isOpen;
 
   function requestClose(): void {
     if (!isPending) {
@@ -53,7 +56,7 @@ export function Dialog({
 
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       aria-label={title}
       animationType="fade"
       transparent
@@ -63,7 +66,12 @@ export function Dialog({
     >
       <RetainedContent isOpen={isOpen}>
         <View style={styles.backdrop}>
-          <View style={styles.dialog} onAccessibilityEscape={requestClose}>
+          <View
+            // A flattened view would not receive VoiceOver's escape gesture.
+            collapsable={false}
+            onAccessibilityEscape={requestClose}
+            style={styles.dialog}
+          >
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               {icon && (
                 <View style={styles.icon}>

@@ -109,6 +109,8 @@ export function Sheet({
                   role="dialog"
                   aria-modal
                   aria-label={title}
+                  // A flattened view would not receive VoiceOver's escape gesture.
+                  collapsable={false}
                   onAccessibilityEscape={onClose}
                   style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
                 >
