@@ -22,6 +22,7 @@ interface PackageLicense {
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/licenses.json');
+const APACHE_LICENSE_PATH = path.join(import.meta.dirname, 'licenseTexts/Apache-2.0.txt');
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.+\/node_modules\/)?(@[^/]+\/)?[^/]+/;
 const LICENSE_FILENAME_PATTERN = /^(licen[cs]e|notice)/i;
 
@@ -60,6 +61,13 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
+/** For a package without a license file, such as the face model's. Apache-2.0 requires a copy. */
+async function readFallbackText(license: string): Promise<string> {
+  return license === 'Apache-2.0'
+    ? unwrapParagraphs(await readFile(APACHE_LICENSE_PATH, 'utf8'))
+    : `https://spdx.org/licenses/${license}.html`;
+}
+
 async function readLicense(
   directory: string,
   { name, license }: PackageManifest,
@@ -73,7 +81,7 @@ async function readLicense(
   const texts = await Promise.all(
     filenames.map((filename) => readFile(path.join(directory, filename), 'utf8')),
   );
-  const text = unwrapParagraphs(texts.join('\n\n')) || `https://spdx.org/licenses/${license}.html`;
+  const text = unwrapParagraphs(texts.join('\n\n')) || (await readFallbackText(license));
   return { name, license, text };
 }
 
