@@ -20,7 +20,7 @@ interface ReactNativeModuleList {
   dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
 }
 
-async function runTool(name: string, toolArguments: string[]): Promise<string> {
+export async function runTool(name: string, toolArguments: string[]): Promise<string> {
   const executablePath = path.join(ROOT_DIRECTORY, 'node_modules/.bin', name);
   const { stdout } = await promisify(execFile)(executablePath, toolArguments, {
     cwd: ROOT_DIRECTORY,
