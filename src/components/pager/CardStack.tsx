@@ -1,11 +1,4 @@
-import {
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -17,14 +10,10 @@ import { NO_ZOOM, type Size, type SwipeDecision } from './pagerGeometry';
 import { PhotoAccessibilityTarget } from './PhotoAccessibilityTarget';
 import { PhotoCard, type RenderImage } from './PhotoCard';
 import { useCardDecisions } from './useCardDecisions';
+import { useMountedCards, type Card } from './useMountedCards';
 import { useStackMotion } from './useStackMotion';
 import { useSwipeGesture } from './useSwipeGesture';
 import { useZoomGestures } from './useZoomGestures';
-
-/** The mounted cards relative to the current one, from the bottom of the stack to its top. */
-const CARD_OFFSETS = [2, 1, 0, -1];
-/** The bottom card only preloads its image, so it mounts in a deferred render. */
-const URGENT_CARD_OFFSETS = CARD_OFFSETS.slice(1);
 
 export interface CardStackHandle {
   decideCurrentCard: (decision: SwipeDecision) => void;
@@ -50,7 +39,7 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
   const { photoIds, currentIndex, currentDecision, onDecide, onToggleFullScreen } = props;
   const [viewport, handleLayout] = useLayoutSize();
   const currentPhotoId = photoIds[currentIndex];
-  const isUrgentRender = useDeferredValue(currentIndex, -1) !== currentIndex;
+  const cards = useMountedCards(photoIds, currentIndex);
 
   const motionControl = useStackMotion(currentIndex);
   const { commitDecision, decideCurrentCard } = useCardDecisions(motionControl, {
@@ -87,31 +76,30 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  function renderCard(offset: number): ReactNode {
-    const photoId = photoIds[currentIndex + offset];
-    const isCurrent = offset === 0;
+  function renderCard({ photoId, index }: Card): ReactNode {
+    const isCurrent = index === currentIndex;
     return (
-      photoId !== undefined && (
-        <PhotoCard
-          key={photoId}
-          photoId={photoId}
-          index={currentIndex + offset}
-          isCurrent={isCurrent}
-          isZoomed={isCurrent && isZoomed}
-          isFullScreen={props.isFullScreen}
-          decision={isCurrent ? currentDecision : 'undecided'}
-          viewport={viewport}
-          motion={motionControl.motion}
-          currentCardSize={cardSize}
-          renderImage={props.renderImage}
-          getImageSize={props.getImageSize}
-        />
-      )
+      <PhotoCard
+        key={photoId}
+        photoId={photoId}
+        index={index}
+        isCurrent={isCurrent}
+        isZoomed={isCurrent && isZoomed}
+        isFullScreen={props.isFullScreen}
+        decision={isCurrent ? currentDecision : 'undecided'}
+        viewport={viewport}
+        motion={motionControl.motion}
+        currentCardSize={cardSize}
+        renderImage={props.renderImage}
+        getImageSize={props.getImageSize}
+      />
     );
   }
 
   return (
     <View
+      // Otherwise Fabric creates this view when `isZoomed` clips it, which cancels the pinch.
+      collapsable={false}
       onLayout={handleLayout}
       style={[
         StyleSheet.absoluteFill,
@@ -132,7 +120,7 @@ export function CardStack({ ref, ...props }: CardStackProps): ReactNode {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-            {(isUrgentRender ? URGENT_CARD_OFFSETS : CARD_OFFSETS).map(renderCard)}
+            {cards.map(renderCard)}
           </Animated.View>
         </View>
       </GestureDetector>

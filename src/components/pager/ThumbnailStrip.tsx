@@ -84,15 +84,14 @@ const ScrollingStrip = memo(function ScrollingStrip({
   );
 });
 
-/** Mounts and moves in a deferred render, so that the strip never delays the current photo. */
+/** Mounts and updates in a deferred render, so that the strip never delays the current photo. */
 export function ThumbnailStrip(props: ThumbnailStripProps): ReactNode {
-  const deferredPhotoIds = useDeferredValue<readonly string[] | null>(props.photoIds, null);
-  const deferredIndex = useDeferredValue(props.currentIndex);
-  if (deferredPhotoIds === null) {
+  const photoIds = useDeferredValue<readonly string[] | null>(props.photoIds, null);
+  const currentIndex = useDeferredValue(props.currentIndex);
+  if (photoIds === null) {
     return <View style={styles.strip} />;
   }
-  const currentIndex = deferredPhotoIds === props.photoIds ? deferredIndex : props.currentIndex;
-  return <ScrollingStrip {...props} currentIndex={currentIndex} />;
+  return <ScrollingStrip {...props} photoIds={photoIds} currentIndex={currentIndex} />;
 }
 
 const styles = StyleSheet.create({

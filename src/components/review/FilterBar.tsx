@@ -19,7 +19,7 @@ const SELECTED_CHIP_INSET = 120;
 const SIMILAR_CHIP_INSET = 32;
 const FADE_WIDTH = 28;
 
-function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
+const FilterChip = memo(function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
   const { t } = useTranslation();
   const { selectFilter } = useReviewSession();
   const isSelected = useReviewState((state) => state.filter === filter);
@@ -33,7 +33,7 @@ function FilterChip({ filter }: { filter: PhotoFilter }): ReactNode {
       onPress={() => selectFilter(filter)}
     />
   );
-}
+});
 
 function CompareChip(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PhotoSuggestion } from '@/components/hints/PhotoSuggestion';
@@ -15,14 +15,13 @@ import { ScrollEdgeFade } from './ScrollEdgeFade';
 
 const CHIP_GAP = 6;
 
-/** Keeps its height when it is empty, so that the photo does not move when hints or votes arrive. */
-export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
+const DetailChips = memo(function DetailChips({ photoId }: { photoId: string }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const openRoute = useOpenProjectRoute();
   const photo = usePhoto(photoId);
 
   return (
-    <View style={styles.details}>
+    <>
       {photo.hint && <PhotoSuggestion hint={photo.hint} />}
       <View style={styles.hintArea}>
         <ScrollView
@@ -45,12 +44,31 @@ export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
           <Badge label={formatNumber(photo.noteCount)} icon="chatbubble-outline" />
         </DetailChipButton>
       )}
+    </>
+  );
+});
+
+/**
+ * Keeps its height when it is empty, so that the photo does not move when hints or votes arrive. The
+ * chips follow the photo in a deferred render.
+ */
+export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
+  const deferredPhotoId = useDeferredValue<string | null>(photoId, null);
+  return (
+    <View style={styles.details}>
+      {deferredPhotoId !== null && <DetailChips photoId={deferredPhotoId} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: CHIP_GAP, paddingRight: SPACING.lg },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CHIP_GAP,
+    minHeight: SIZES.touchTarget,
+    paddingRight: SPACING.lg,
+  },
   hintArea: { flex: 1 },
   hints: {
     alignItems: 'center',

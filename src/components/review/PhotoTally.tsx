@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { TallyPill } from '@/components/photo/TallyPill';
 import { PhotoVotesSheet } from '@/components/results/PhotoVotesSheet';
@@ -11,6 +11,10 @@ import { DetailChipButton } from './DetailChipButton';
 export function PhotoTally({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation();
   const [sheetPhotoId, setSheetPhotoId] = useState<string | null>(null);
+  const votesSheet = useMemo(
+    () => <PhotoVotesSheet photoId={sheetPhotoId} onClose={() => setSheetPhotoId(null)} />,
+    [sheetPhotoId],
+  );
   const counts = { keepCount: photo.keepVoteCount, skipCount: photo.skipVoteCount };
   if (countVotes(photo) === 0 && sheetPhotoId === null) {
     return null;
@@ -24,7 +28,7 @@ export function PhotoTally({ photo }: { photo: Photo }): ReactNode {
       >
         <TallyPill {...counts} background="fill" />
       </DetailChipButton>
-      <PhotoVotesSheet photoId={sheetPhotoId} onClose={() => setSheetPhotoId(null)} />
+      {votesSheet}
     </>
   );
 }

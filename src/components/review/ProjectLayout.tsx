@@ -18,6 +18,8 @@ function ProjectStack({ store }: { store: ProjectStore }): ReactNode {
   const { database } = useServices();
   const [session] = useState(() => createReviewSession(database, store));
   useEffect(() => session.subscribeToProject(), [session]);
+  // Starts after the load, so that the first poll's queries do not delay it.
+  useSharePolling(store.getState().project.id);
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
@@ -31,7 +33,6 @@ function ProjectStack({ store }: { store: ProjectStore }): ReactNode {
 
 function ProjectLoader({ projectId }: { projectId: string }): ReactNode {
   const state = useProjectStoreLoader(projectId);
-  useSharePolling(projectId);
   useRunSummaryToast(projectId);
 
   return state.status === 'loaded' && state.data ? (

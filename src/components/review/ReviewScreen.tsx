@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { Screen, TopBar } from '@/components/ui';
 import { useKeptLabel } from '@/hooks/review/useKeptLabel';
@@ -33,6 +33,7 @@ function useReviewSubtitle(): string {
 function ReviewHeader(): ReactNode {
   const { t } = useTranslation();
   const openRoute = useOpenProjectRoute();
+  const openGrid = useCallback(() => openRoute('grid'), [openRoute]);
   const title = useProjectState((state) => state.project.title);
   const subtitle = useReviewSubtitle();
   return (
@@ -40,11 +41,7 @@ function ReviewHeader(): ReactNode {
       <TopBar
         title={title}
         subtitle={subtitle}
-        action={{
-          label: t('review.openGrid'),
-          icon: 'grid-outline',
-          onPress: () => openRoute('grid'),
-        }}
+        action={{ label: t('review.openGrid'), icon: 'grid-outline', onPress: openGrid }}
       />
       <FilterBar />
     </>

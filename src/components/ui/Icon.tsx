@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTheme, type ColorName } from '@/theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the enclosing control or the adjacent text supplies the label. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

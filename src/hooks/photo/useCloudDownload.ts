@@ -2,6 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 
+/** An image that loads within this time costs no query of the photo library. */
+const CLOUD_CHECK_DELAY_MS = 300;
+
 interface CloudDownload {
   isDownloading: boolean;
   markLoaded: () => void;
@@ -17,15 +20,18 @@ export function useCloudDownload(assetId: string | null): CloudDownload {
     if (assetId === null) {
       return;
     }
-    photoLibrary.getAvailability(assetId).then(
-      (availability) => {
-        if (availability === 'in_cloud' && loadedAssetIdRef.current !== assetId) {
-          setDownloadingAssetId(assetId);
-        }
-      },
+    const isLoading = (): boolean => loadedAssetIdRef.current !== assetId;
+    const timer = setTimeout(async () => {
+      if (!isLoading()) {
+        return;
+      }
       // The image's own error event reports an asset that cannot be read.
-      () => undefined,
-    );
+      const availability = await photoLibrary.getAvailability(assetId).catch(() => null);
+      if (availability === 'in_cloud' && isLoading()) {
+        setDownloadingAssetId(assetId);
+      }
+    }, CLOUD_CHECK_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [photoLibrary, assetId]);
 
   return {
