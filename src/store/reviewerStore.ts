@@ -49,7 +49,10 @@ export function isKeptByReviewer({ votesByPhotoId }: ReviewContent, photoId: str
   return votesByPhotoId.get(photoId)?.value === 'keep';
 }
 
-export function countOwnDecisions(state: ReviewerState, decision: Decision): number {
+export function countOwnDecisions(
+  state: VoteSource & Pick<ReviewerState, 'photoIds'>,
+  decision: Decision,
+): number {
   return state.photoIds.filter((photoId) => getOwnDecision(state, photoId) === decision).length;
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Sheet, Text, Touchable } from '@/components/ui';
@@ -11,7 +11,11 @@ import { SIZES, SPACING } from '@/theme';
 import { OfflineDownloadPanel } from './OfflineDownloadPanel';
 
 /** `isHidden` hides the button and leaves its sheet open. */
-export function OfflineDownloadButton({ isHidden }: { isHidden: boolean }): ReactNode {
+export const OfflineDownloadButton = memo(function OfflineDownloadButton({
+  isHidden,
+}: {
+  isHidden: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { shareId } = useReviewerSession();
   const photoCount = useReviewerState((state) => state.photosById.size);
@@ -55,7 +59,7 @@ export function OfflineDownloadButton({ isHidden }: { isHidden: boolean }): Reac
       </Sheet>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

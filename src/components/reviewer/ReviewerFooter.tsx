@@ -1,12 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Dialog, Icon, Text, Touchable } from '@/components/ui';
 import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
-import { usePhotoNotes, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import {
+  usePhotoNotes,
+  useReviewerSession,
+  useReviewerState,
+} from '@/hooks/reviewer/useReviewerSession';
 import { useFinishAction } from '@/hooks/reviewer/useVoteActions';
-import { useVoteProgress } from '@/hooks/reviewer/useVoteProgress';
 import { useTranslation } from '@/i18n';
+import { countOwnDecisions } from '@/store/reviewerStore';
 import { createThemedStyles, RADII, SIZES, SPACING } from '@/theme';
 
 function NoteButton({ photoId }: { photoId: string }): ReactNode {
@@ -38,14 +42,23 @@ function NoteButton({ photoId }: { photoId: string }): ReactNode {
   );
 }
 
-function FinishButton(): ReactNode {
+const FinishButton = memo(function FinishButton(): ReactNode {
   const { t } = useTranslation();
-  const { unvotedCount } = useVoteProgress();
+  const { store } = useReviewerSession();
   const { runAction: finishRound } = useFinishAction();
-  const [isConfirming, setIsConfirming] = useState(false);
+  // Counted on a press, and 0 while the dialog is closed.
+  const [unvotedCount, setUnvotedCount] = useState(0);
+
+  function requestFinish(): void {
+    const count = countOwnDecisions(store.getState(), 'undecided');
+    setUnvotedCount(count);
+    if (count === 0) {
+      void finishRound();
+    }
+  }
 
   function confirmFinish(): void {
-    setIsConfirming(false);
+    setUnvotedCount(0);
     void finishRound();
   }
 
@@ -55,21 +68,21 @@ function FinishButton(): ReactNode {
         label={t('reviewer.actions.finish')}
         variant="secondary"
         size="small"
-        onPress={unvotedCount > 0 ? () => setIsConfirming(true) : finishRound}
+        onPress={requestFinish}
       />
       <Dialog
-        isOpen={isConfirming}
+        isOpen={unvotedCount > 0}
         icon="flag-outline"
         title={t('reviewer.finishDialog.title')}
         message={t('reviewer.finishDialog.message', { count: unvotedCount })}
         confirmLabel={t('reviewer.actions.finishAndTell')}
         cancelLabel={t('reviewer.finishDialog.cancel')}
         onConfirm={confirmFinish}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setUnvotedCount(0)}
       />
     </View>
   );
-}
+});
 
 /** Keeps its height after the last photo, so that Keep and Skip do not move. */
 export function ReviewerFooter(): ReactNode {

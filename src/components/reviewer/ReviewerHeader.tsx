@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, ProgressBar, Text, TopBar } from '@/components/ui';
@@ -13,7 +13,7 @@ import { HostUpdateBanner } from './HostUpdateBanner';
 import { OfflineDownloadButton } from './OfflineDownloadButton';
 
 /** Has one height for each content, so that the photo does not move when the connection changes. */
-function StatusRow(): ReactNode {
+const StatusRow = memo(function StatusRow(): ReactNode {
   const { t, formatRelativeTime } = useTranslation();
   const expiresAt = useReviewerState((state) => state.review.expiresAt);
   const syncLabel = useSyncLabel();
@@ -30,11 +30,12 @@ function StatusRow(): ReactNode {
       <OfflineDownloadButton isHidden={syncLabel !== null} />
     </View>
   );
-}
+});
 
 export function ReviewerHeader(): ReactNode {
   const { t } = useTranslation();
   const openRoute = useOpenReviewRoute();
+  const openGrid = useCallback(() => openRoute('grid'), [openRoute]);
   const title = useReviewerState((state) => state.review.title);
   const { label, fraction } = useVoteProgress();
 
@@ -43,11 +44,7 @@ export function ReviewerHeader(): ReactNode {
       <TopBar
         title={title}
         subtitle={label}
-        action={{
-          label: t('review.openGrid'),
-          icon: 'grid-outline',
-          onPress: () => openRoute('grid'),
-        }}
+        action={{ label: t('review.openGrid'), icon: 'grid-outline', onPress: openGrid }}
       />
       <View style={styles.progress}>
         <ProgressBar label={label} fraction={fraction} />

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { ImageKey, ImagePriority } from '@/services/joinedReviews/previewCache';
 import { computeRetryDelayMs } from '@/services/sync/retryPolicy';
@@ -41,7 +41,9 @@ export function useCachedImage(
       .catch(() => undefined)
       .then((uri) => {
         if (!signal.aborted) {
-          setResult({ key, uri });
+          setResult((current) =>
+            current?.key === key && current.uri === uri ? current : { key, uri },
+          );
         }
       });
     return () => controller.abort();
@@ -55,6 +57,12 @@ export function useCachedImage(
     }
   }, [hasFailed, isOnline, retryCount]);
 
+  const reportDecodeError = useCallback(() => {
+    setResult({ key });
+    // A file that stays on disk fails again, which repeats the deletion.
+    previewCache.deleteImage(key).catch(() => undefined);
+  }, [previewCache, key]);
+
   return {
     uri: hasResult ? result.uri : previewCache.findLoadedUri(key),
     hasFailed,
@@ -62,10 +70,6 @@ export function useCachedImage(
       setResult(null);
       setRetryCount(retryCount + 1);
     },
-    reportDecodeError() {
-      setResult({ key });
-      // A file that stays on disk fails again, which repeats the deletion.
-      previewCache.deleteImage(key).catch(() => undefined);
-    },
+    reportDecodeError,
   };
 }
