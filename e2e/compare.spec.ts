@@ -6,6 +6,8 @@ import { getButton, selectFilter } from './support/pager';
 import { seedProject } from './support/seedProject';
 import { waitForStableScreen } from './support/waitForStableScreen';
 
+const ZOOMED_TRANSFORM = expect.stringContaining('scale(2.5)');
+
 /** Photos 4 to 6 of the sample wedding are a burst. */
 async function openCompare(openDevice: OpenDevice): Promise<Page> {
   const device = await openDevice();
@@ -46,8 +48,21 @@ test('zooms both frames to the point that was double-tapped in one', async ({ op
     .last()
     .dblclick({ position: { x: 150, y: 60 } });
 
-  const zoomedTransform = expect.stringContaining('scale(2.5)');
-  await expect.poll(() => readFrameTransforms(page)).toEqual([zoomedTransform, zoomedTransform]);
+  await expect.poll(() => readFrameTransforms(page)).toEqual([ZOOMED_TRANSFORM, ZOOMED_TRANSFORM]);
   const [firstTransform, secondTransform] = await readFrameTransforms(page);
   expect(firstTransform).toBe(secondTransform);
+});
+
+test('keeps the zoom when the strip replaces a frame', async ({ openDevice }) => {
+  const page = await openCompare(openDevice);
+  await page.getByTestId('compare-frame').first().dblclick();
+  await expect.poll(() => readFrameTransforms(page)).toEqual([ZOOMED_TRANSFORM, ZOOMED_TRANSFORM]);
+
+  await page
+    .getByRole('button', { name: /^Show photo/ })
+    .last()
+    .click();
+  await waitForStableScreen(page);
+
+  expect(await readFrameTransforms(page)).toEqual([ZOOMED_TRANSFORM, ZOOMED_TRANSFORM]);
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoSample } from '@/components/share/PhotoSample';
 import { Button, IconCircle, Sheet, Text, type IconName } from '@/components/ui';
 import type { CloudConsent } from '@/hooks/hints/useCloudConsent';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation, type Translate } from '@/i18n';
 import type { CloudPlan } from '@/services/cloudAnalysis/cloudPlan';
 import { SPACING } from '@/theme';
@@ -42,11 +43,12 @@ function ConsentTerm(props: { icon: IconName; title: string; message: string }):
 function ConsentForm({ plan, onConfirm }: { plan: CloudPlan; onConfirm: () => void }): ReactNode {
   const { t } = useTranslation();
   const { photoIds, uploadCount, deferredCount, quota } = plan;
+  const isCompactWindow = useIsCompactWindow();
   const reusedCount = photoIds.length - uploadCount;
 
   return (
     <>
-      <PhotoSample photoIds={photoIds} />
+      {!isCompactWindow && <PhotoSample photoIds={photoIds} />}
       <ConsentTerm
         icon="contract-outline"
         title={t('hints.consent.sizeTitle')}

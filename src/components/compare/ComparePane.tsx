@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import type { Size, Zoom } from '@/components/pager/pagerGeometry';
 import { Badge, Icon, Touchable } from '@/components/ui';
@@ -49,6 +49,9 @@ export function ComparePane({ photoId, isChosen, zoom, onChoose }: ComparePanePr
   const { assetId, width, height, sortIndex, decision, hint } = usePhoto(photoId);
   const [imageSize, setImageSize] = useState<Size | null>({ width, height });
   const maxHeight = computeMaxHeight(imageSize, useWindowDimensions().width);
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(zoom.get().scale > 1 ? 0 : 1),
+  }));
   const isSuggested = hint?.suggestion === 'keep';
   const hintLabel = describeHint(t, hint);
   const decisionLabel = t(`review.decision.${decision}`);
@@ -64,8 +67,8 @@ export function ComparePane({ photoId, isChosen, zoom, onChoose }: ComparePanePr
           onImageSizeChange={setImageSize}
           onTap={onChoose}
         />
-        <View aria-hidden style={styles.labels}>
-          {hintLabel !== null && (
+        <Animated.View aria-hidden style={[styles.labels, labelStyle]}>
+          {imageSize && hintLabel !== null && (
             <Badge
               label={hintLabel}
               tone={isSuggested ? 'accent' : 'darkOverlay'}
@@ -73,7 +76,7 @@ export function ComparePane({ photoId, isChosen, zoom, onChoose }: ComparePanePr
             />
           )}
           {decision !== 'undecided' && <Badge label={decisionLabel} tone="darkOverlay" />}
-        </View>
+        </Animated.View>
         <Touchable
           role="radio"
           aria-checked={isChosen}

@@ -21,7 +21,7 @@ export const hintsMessages: Translations['hints'] = {
   },
   title: 'KI-Prüfung',
   heading: 'Ein zweites Paar Augen',
-  subheading: 'Nur Hinweise. Du entscheidest, was bleibt.',
+  subheading: 'Nur Hinweise. Du entscheidest.',
   device: {
     title: 'Auf dem Handy',
     description: 'Privat. Funktioniert offline.',
@@ -34,7 +34,7 @@ export const hintsMessages: Translations['hints'] = {
   },
   cloud: {
     title: 'Cloud',
-    description: 'Lädt nur kleine Vorschauen hoch.',
+    description: 'Nur kleine Vorschauen.',
     benefits: {
       quality: 'Erkennt geschlossene Augen und unscharfe Gesichter',
       faces: 'Findet Gesichter in großen Gruppen',
