@@ -13,6 +13,9 @@ function drawBitmap(
   if (!context) {
     throw new Error(`Cannot create a ${width}×${height} canvas`);
   }
+  // JPEG has no alpha channel, and the encoder would make transparent pixels black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
   return context;

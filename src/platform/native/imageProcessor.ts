@@ -5,6 +5,7 @@ import {
   SaveFormat,
   type ImageManipulatorContext,
   type ImageRef,
+  type SaveOptions,
 } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { Images, type RawPixelData } from 'react-native-nitro-image';
@@ -12,6 +13,7 @@ import { Images, type RawPixelData } from 'react-native-nitro-image';
 import type { ImageProcessor, ImageSize } from '@/platform';
 
 import { deleteUri, moveFile } from './filePaths';
+import { needsWhiteBackground, saveJpegOnWhite } from './transparency';
 
 /** Compression artefacts would change the blur score. */
 const ANALYSIS_JPEG_QUALITY = 1;
@@ -41,20 +43,33 @@ async function loadUprightImage(assetId: string, maxLongEdge: number): Promise<I
 }
 
 /** Returns the URI of a file in the cache, which the caller must move or delete. */
-async function saveTemporaryJpeg(
+async function saveTemporaryFile(
   image: ImageRef,
   { width, height }: ImageSize,
-  quality: number,
+  options: SaveOptions,
 ): Promise<string> {
   const resizedImage = await renderImage(
     ImageManipulator.manipulate(image).resize({ width, height }),
   );
   try {
-    const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    const { uri } = await resizedImage.saveAsync(options);
     return uri;
   } finally {
     resizedImage.release();
   }
+}
+
+function saveTemporaryJpeg(image: ImageRef, size: ImageSize, quality: number): Promise<string> {
+  return saveTemporaryFile(image, size, { format: SaveFormat.JPEG, compress: quality });
+}
+
+async function saveFlattenedJpeg(
+  image: ImageRef,
+  size: ImageSize,
+  quality: number,
+): Promise<string> {
+  const pngUri = await saveTemporaryFile(image, size, { format: SaveFormat.PNG });
+  return saveJpegOnWhite(pngUri, quality).finally(() => deleteUri(pngUri));
 }
 
 function toPixelImage({ buffer, width, height, pixelFormat }: RawPixelData): PixelImage {
@@ -94,7 +109,10 @@ export function createImageProcessor(): ImageProcessor {
         width: image.width,
         height: image.height,
         async saveJpeg(path, size, quality) {
-          await moveFile(await saveTemporaryJpeg(image, size, quality), path);
+          const saveImage = (await needsWhiteBackground(assetId))
+            ? saveFlattenedJpeg
+            : saveTemporaryJpeg;
+          await moveFile(await saveImage(image, size, quality), path);
         },
         readPixels: (size) => readPixels(image, size),
         release: () => image.release(),

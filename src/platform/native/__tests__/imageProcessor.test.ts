@@ -4,15 +4,19 @@ import { Images } from 'react-native-nitro-image';
 
 import { createImageProcessor } from '../imageProcessor';
 import { files, resetFileSystem } from './support/fakeExpoFileSystem';
+import { storedAssets } from './support/fakeExpoMediaLibrary';
 import { describeOnPlatform } from './support/platformTests';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
-jest.mock('react-native-nitro-image', () => ({ Images: { loadFromFileAsync: jest.fn() } }));
+jest.mock('expo-media-library', () => jest.requireActual('./support/fakeExpoMediaLibrary'));
+jest.mock('react-native-nitro-image', () => ({
+  Images: { loadFromFileAsync: jest.fn(), loadFromRawPixelData: jest.fn() },
+}));
 
 const TEMPORARY_URI = 'file:///app/Caches/ImageManipulator/output.jpg';
 const PREVIEW_SIZE = { width: 1200, height: 1600 };
@@ -57,6 +61,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   resetFileSystem();
   unreleasedObjects.clear();
+  storedAssets.set('asset-uri', { filename: 'IMG_1.jpg' });
   (Image.loadAsync as jest.Mock).mockImplementation(async () => createNativeObject({}));
   (ImageManipulator.manipulate as jest.Mock).mockImplementation(createManipulatorContext);
   (Images.loadFromFileAsync as jest.Mock).mockImplementation(async () =>
@@ -83,6 +88,25 @@ describeOnPlatform('android', () => {
     await decodeTestAsset();
 
     expect(Image.loadAsync).toHaveBeenCalledWith('asset-uri', { maxWidth: 1600, maxHeight: 1600 });
+  });
+
+  it('draws a PNG on white before it encodes the JPEG', async () => {
+    storedAssets.set('asset-uri', { filename: 'sticker.PNG' });
+    files.set('file:///app/Caches/composite.jpg', Uint8Array.of(2));
+    const saveToTemporaryFileAsync = jest.fn().mockResolvedValue('/app/Caches/composite.jpg');
+    const renderIntoAsync = async () => createNativeObject({ saveToTemporaryFileAsync });
+    const loadBackground = Images.loadFromRawPixelData as jest.Mock;
+    loadBackground.mockReturnValue(createNativeObject({ renderIntoAsync }));
+    (Images.loadFromFileAsync as jest.Mock).mockResolvedValue(createNativeObject({ ...ONE_PIXEL }));
+    const image = await decodeTestAsset();
+
+    await image.saveJpeg('cache/1.jpg', ONE_PIXEL, 0.7);
+
+    expect([...new Uint8Array(loadBackground.mock.lastCall[0].buffer)]).toEqual([
+      255, 255, 255, 255,
+    ]);
+    expect(saveToTemporaryFileAsync).toHaveBeenCalledWith('jpg', 70);
+    expect([...files]).toEqual([['file:///app/Caches/1.jpg', Uint8Array.of(2)]]);
   });
 });
 
