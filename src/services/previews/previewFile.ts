@@ -1,9 +1,11 @@
 import { PREVIEW_JPEG_QUALITY, PREVIEW_LONG_EDGE } from '@shortroll/contract';
 
 import { ApiError } from '@/api/apiError';
-import type { FilePath, ImageSize } from '@/platform';
+import type { DecodedImage, FilePath, ImageSize } from '@/platform';
+import type { DeviceStatus } from '@/store/deviceStatusStore';
 
 import type { CoreServices } from '../core/coreServices';
+import { rejectOnAbort } from '../hints/abortableWaits';
 
 export type PreviewDependencies = Pick<CoreServices, 'platform' | 'deviceStatus'>;
 
@@ -31,6 +33,7 @@ function computePreviewSize({ width, height }: ImageSize): ImageSize {
 async function assertDeviceCanCreatePreview(
   { platform: { photoLibrary, fileStore }, deviceStatus }: PreviewDependencies,
   assetId: string,
+  initialStatus: DeviceStatus,
 ): Promise<void> {
   const permission = await photoLibrary.getPermission();
   if (permission !== 'granted' && permission !== 'limited') {
@@ -40,26 +43,47 @@ async function assertDeviceCanCreatePreview(
     throw new PreviewError('out_of_space');
   }
   const availability = await photoLibrary.getAvailability(assetId);
-  if (availability === 'in_cloud' && !deviceStatus.getState().isOnline) {
-    throw new ApiError('network_error', null, `assetId ${assetId} cannot be downloaded offline`);
+  const status = deviceStatus.getState();
+  // A suspension or a network change can end a download, and be over when its failure arrives.
+  if (availability === 'in_cloud' && (!status.isOnline || status !== initialStatus)) {
+    throw new ApiError('network_error', null, `The download of assetId ${assetId} was interrupted`);
   }
 }
 
-/** Returns false when this one photo is unreadable. Rejects when the cause is not the photo. */
+/** A decode cannot be aborted, and can wait indefinitely for an iCloud download. */
+async function decodeUntilAborted(
+  { platform }: PreviewDependencies,
+  assetId: string,
+  signal: AbortSignal,
+): Promise<DecodedImage> {
+  const decoding = platform.imageProcessor.decodeAsset(assetId, PREVIEW_LONG_EDGE);
+  try {
+    return await rejectOnAbort(decoding, signal);
+  } catch (error) {
+    decoding.then((lateImage) => lateImage.release()).catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * Returns false when this one photo is unreadable or `signal` was aborted. Rejects when the phone
+ * can create no preview at all.
+ */
 export async function writePreviewFile(
   dependencies: PreviewDependencies,
   assetId: string,
   path: FilePath,
+  signal: AbortSignal,
 ): Promise<boolean> {
-  const { imageProcessor } = dependencies.platform;
+  const initialStatus = dependencies.deviceStatus.getState();
   try {
-    const image = await imageProcessor.decodeAsset(assetId, PREVIEW_LONG_EDGE);
+    const image = await decodeUntilAborted(dependencies, assetId, signal);
     await image
       .saveJpeg(path, computePreviewSize(image), PREVIEW_JPEG_QUALITY)
       .finally(() => image.release());
     return true;
   } catch {
-    await assertDeviceCanCreatePreview(dependencies, assetId);
+    await assertDeviceCanCreatePreview(dependencies, assetId, initialStatus);
     return false;
   }
 }

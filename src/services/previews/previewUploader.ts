@@ -53,7 +53,7 @@ export function createPreviewUploader(
     const path: FilePath = `${temporaryDirectory}/${platform.createUuid()}.jpg`;
     try {
       const isWritten = await limitDecodes(
-        () => !signal.aborted && writePreviewFile(dependencies, photo.assetId, path),
+        () => !signal.aborted && writePreviewFile(dependencies, photo.assetId, path, signal),
       );
       if (!isWritten || signal.aborted) {
         return false;

@@ -1,6 +1,7 @@
 import type { HostShare } from '@shortroll/contract';
 
 import type { SqlTransaction } from '@/database/database';
+import { findProject } from '@/database/projectRepository';
 import { deleteSharedPhotos, insertSharedPhotos } from '@/database/sharedPhotoRepository';
 import {
   deleteShareRow,
@@ -12,7 +13,7 @@ import {
 } from '@/database/shareRepository';
 
 import type { FlushLoop } from '../sync/flushLoop';
-import { sendShareDeletions } from './hostOutbox';
+import { ignoreNotFound, sendShareDeletions } from './hostOutbox';
 import { loadManifest } from './manifestSync';
 import { requireOwnShare, saveServerShare, type SharingContext } from './sharingContext';
 import type { UploadQueue } from './uploadQueue';
@@ -92,6 +93,10 @@ export function createShareLifecycle(
   return {
     async startShare(projectId, options) {
       const { id, status } = await registerShare(projectId, options);
+      if (!(await findProject(database, projectId))) {
+        // The project was deleted during the request, and its queued deletion may have arrived first.
+        return shareApi.deleteShare(id).catch(ignoreNotFound);
+      }
       if (status === 'revoked') {
         await shareApi.reopenShare(id);
       }
@@ -116,8 +121,9 @@ export function createShareLifecycle(
     },
 
     async cancelUpload(projectId) {
+      // Read first, so that an activation which completes while the upload stops is cancelled too.
+      const share = await findShare(database, projectId);
       await uploads.runWhileStopped(projectId, async () => {
-        const share = await findShare(database, projectId);
         if (share) {
           await discardUpload(share);
         }

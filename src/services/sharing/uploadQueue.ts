@@ -25,6 +25,11 @@ export interface UploadQueue {
   resumeUploads(): Promise<void>;
 }
 
+/** An incomplete upload has no state after a sign-out, or after a restart while offline. */
+export function isUploadInterrupted(upload: UploadState | undefined): boolean {
+  return upload === undefined || upload.status === 'failed';
+}
+
 export function createUploadQueue(
   { database, session }: SharingContext,
   uploadShare: UploadShare,

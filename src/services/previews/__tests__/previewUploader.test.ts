@@ -53,6 +53,18 @@ describe('uploadPreviews', () => {
     expect(image.saveJpeg.mock.lastCall?.slice(1)).toEqual([{ width: 1200, height: 1600 }, 0.7]);
   });
 
+  it('rejects with a retryable error when a suspension ends an iCloud download', async () => {
+    const { platform, decodeAsset, uploadPreviews } = createFixture({ photoCount: 1 });
+    vi.spyOn(platform.photoLibrary, 'getAvailability').mockResolvedValue('in_cloud');
+    decodeAsset.mockImplementation(async () => {
+      platform.foregroundMonitor.setValue(false);
+      platform.foregroundMonitor.setValue(true);
+      throw new Error('Image not found');
+    });
+
+    await expect(uploadPreviews()).rejects.toMatchObject({ code: 'network_error' });
+  });
+
   it('does not upscale a small photo', async () => {
     const { image, uploadPreviews } = createFixture({ width: 640, height: 480 });
 
@@ -135,6 +147,29 @@ describe('uploadPreviews', () => {
     await vi.advanceTimersByTimeAsync(90_000);
 
     expect(uploadFile.mock.lastCall?.[0].signal.aborted).toBe(false);
+  });
+
+  it('does not wait for a stalled decode after an abort', async () => {
+    const { decodeAsset, controller, uploadPreviews } = createFixture();
+    decodeAsset.mockReturnValue(new Promise(() => {}));
+    const result = uploadPreviews();
+    await vi.advanceTimersByTimeAsync(0);
+
+    controller.abort();
+
+    await expect(result).rejects.toThrow('aborted');
+  });
+
+  it('releases an image that is decoded after an abort', async () => {
+    const { image, decodeAsset, controller, uploadPreviews } = createFixture({ photoCount: 1 });
+    decodeAsset.mockReturnValue(new Promise((resolve) => setTimeout(() => resolve(image), 1000)));
+    uploadPreviews().catch(() => undefined);
+    await vi.advanceTimersByTimeAsync(0);
+
+    controller.abort();
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(image.release).toHaveBeenCalledOnce();
   });
 
   it('leaves no temporary file after an abort', async () => {

@@ -2,6 +2,8 @@ import { joinAsReviewer } from '@test/support/apiReviewer';
 import { createTestHost, createTestReview, startServerForTests } from '@test/support/testHost';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import type { ApiClient } from '@/api/client';
+
 import { createServices } from '../../createServices';
 import { loadShareOverview } from '../shareOverview';
 
@@ -9,6 +11,22 @@ const server = await startServerForTests();
 
 const PREVIEW_FAULT = { method: 'PUT', path: '/previews/', effect: 'fail' } as const;
 const ACTIVATION_FAULT = { path: '/activate$', effect: 'fail', count: 1 } as const;
+
+/** Keeps the requests whose path matches `pathPattern` on the phone until `releaseRequest`. */
+function holdRequest(apiClient: ApiClient, pathPattern: RegExp) {
+  const { fetchJson } = apiClient;
+  let resolveHold: (() => void) | undefined;
+  vi.spyOn(apiClient, 'fetchJson').mockImplementation(async (request, schema) => {
+    if (pathPattern.test(request.path)) {
+      await new Promise<void>((resolve) => (resolveHold = resolve));
+    }
+    return fetchJson(request, schema);
+  });
+  return {
+    waitUntilHeld: () => vi.waitUntil(() => resolveHold !== undefined, 20_000),
+    releaseRequest: () => resolveHold?.(),
+  };
+}
 
 describe('startShare', () => {
   it('shows reviewers only the selected photos', async () => {
@@ -26,6 +44,20 @@ describe('startShare', () => {
     await expect(shareProject()).rejects.toMatchObject({ code: 'network_error' });
 
     expect(await shareProject()).toMatchObject({ status: 'active' });
+  });
+
+  it('deletes the share of a project that was deleted during the request', async () => {
+    const { sharing, projects, apiClient, projectId, photoIds } = await createTestHost(server);
+    const creation = holdRequest(apiClient, /^\/shares$/);
+    const start = sharing.startShare(projectId, { photoIds, expiryDays: 7, showAi: false });
+    await creation.waitUntilHeld();
+    await projects.deleteProject(projectId);
+    await sharing.flushOutbox();
+
+    creation.releaseRequest();
+    await start;
+
+    expect(server.listRequests().at(-1)).toMatchObject({ method: 'DELETE' });
   });
 
   it('drops and reports an unreadable photo', async () => {
@@ -119,6 +151,20 @@ describe('cancelUpload', () => {
     await sharing.cancelUpload(projectId);
 
     expect(uploadFile.mock.lastCall?.[0].signal.aborted).toBe(true);
+  });
+
+  it('deletes a share whose activation is in flight', async () => {
+    const { sharing, apiClient, projectId, photoIds, listStoredFiles } =
+      await createTestHost(server);
+    const activation = holdRequest(apiClient, /\/activate$/);
+    await sharing.startShare(projectId, { photoIds, expiryDays: 7, showAi: false });
+    await activation.waitUntilHeld();
+
+    const cancellation = sharing.cancelUpload(projectId);
+    activation.releaseRequest();
+    await cancellation;
+
+    expect(await listStoredFiles()).toEqual([]);
   });
 
   it('returns a reopened share to revoked', async () => {
