@@ -17,6 +17,13 @@ interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
   errorMessage?: string | null;
 }
 
+/** A complete code that is pasted after `currentCode` replaces it. */
+function extractCode(text: string, currentCode: string, digitCount: number): string {
+  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(currentCode) ? digits.slice(currentCode.length) : '';
+  return (appendedDigits.length >= digitCount ? appendedDigits : digits).slice(0, digitCount);
+}
+
 /** A one-time code. One invisible input covers the cells, so that paste and autofill work. */
 export function CodeField({
   label,
@@ -55,7 +62,7 @@ export function CodeField({
           inputMode="numeric"
           caretHidden
           value={value}
-          onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, digitCount))}
+          onChangeText={(text) => onChangeText(extractCode(text, value, digitCount))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

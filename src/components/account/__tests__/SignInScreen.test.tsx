@@ -42,6 +42,27 @@ describe('SignInScreen', () => {
     expect(screen.getByDisplayValue('123456')).toBeOnTheScreen();
   });
 
+  it('replaces a wrong code with one that is pasted after it', async () => {
+    const { verifyCode } = await submitEmail();
+    verifyCode.mockRejectedValue(new ApiError('invalid_sign_in_code', 404, 'Wrong code'));
+    const codeField = screen.getByLabelText('6-digit code');
+    await act(async () => fireEvent.changeText(codeField, '000000'));
+
+    await act(async () => fireEvent.changeText(codeField, '000000123456'));
+
+    expect(verifyCode).toHaveBeenLastCalledWith('host@example.com', '123456');
+  });
+
+  it('accepts full-width digits', async () => {
+    const { verifyCode } = await submitEmail();
+
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText('6-digit code'), '１２３４５６'),
+    );
+
+    expect(verifyCode).toHaveBeenCalledWith('host@example.com', '123456');
+  });
+
   it('allows a resend only after 30 seconds', async () => {
     await submitEmail();
     expect(screen.getByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
