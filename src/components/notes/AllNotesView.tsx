@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SyncNotice } from '@/components/share/SyncNotice';
 import { Button, EmptyState, Screen, TopBar } from '@/components/ui';
+import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
 import type { Share } from '@/database/shareRepository';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -48,7 +49,7 @@ export function AllNotesView({
         >
           <Button
             label={t(`${emptyKey}.action`)}
-            onPress={() => router.push(`/projects/${project.id}/share`)}
+            onPress={() => router.navigate(`/projects/${project.id}/share`)}
           />
         </EmptyState>
       ) : (
@@ -62,8 +63,9 @@ export function AllNotesView({
               onDeleteNote={onDeleteNote}
             />
           )}
-          refreshing={refresh.isPending}
-          onRefresh={refresh.runAction}
+          refreshControl={
+            <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
+          }
           contentContainerStyle={styles.list}
         />
       )}

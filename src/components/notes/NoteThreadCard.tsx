@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,18 +23,22 @@ export function NoteThreadCard({ thread, canReply, onDeleteNote }: NoteThreadCar
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const { photoId, notes } = thread;
   const projectId = useProjectState((state) => state.project.id);
   const { keepVoteCount, skipVoteCount } = usePhoto(photoId);
   const photoLabel = usePhotoLabel(photoId);
 
+  // `navigate` would replace the list, which is the same route, and `push` repeats on a double tap.
+  function openThread(): void {
+    if (navigation.isFocused()) {
+      router.push(`/projects/${projectId}/notes?photoId=${photoId}`);
+    }
+  }
+
   return (
     <Card style={styles.card}>
-      <Touchable
-        feedback="opacity"
-        onPress={() => router.push(`/projects/${projectId}/notes?photoId=${photoId}`)}
-        style={styles.header}
-      >
+      <Touchable feedback="opacity" onPress={openThread} style={styles.header}>
         <PhotoThumbnail photoId={photoId} style={styles.thumbnail} />
         <View style={styles.details}>
           <Text variant="label">{photoLabel}</Text>

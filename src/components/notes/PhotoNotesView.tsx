@@ -30,7 +30,7 @@ function NotSharedNotice(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const projectId = useProjectState((state) => state.project.id);
-  const openShare = (): void => router.push(`/projects/${projectId}/share`);
+  const openShare = (): void => router.navigate(`/projects/${projectId}/share`);
   return (
     <Notice
       message={t('notes.notShared.photoMessage')}

@@ -41,7 +41,7 @@ function EverythingSharedState(): ReactNode {
       <Button
         icon="add"
         label={t('share.addPhotos.openLibrary')}
-        onPress={() => router.push(`/projects/${projectId}/add-photos`)}
+        onPress={() => router.navigate(`/projects/${projectId}/add-photos`)}
       />
     </EmptyState>
   );

@@ -28,7 +28,10 @@ export function HostHintsRow({ photoIds, scope }: HostHintsRowProps): ReactNode 
       value={hintCount === 0 ? t('share.hints.none') : formatNumber(hintCount)}
       hasChevron
       onPress={() =>
-        router.push({ pathname: '/projects/[projectId]/share/hints', params: { projectId, scope } })
+        router.navigate({
+          pathname: '/projects/[projectId]/share/hints',
+          params: { projectId, scope },
+        })
       }
     />
   );

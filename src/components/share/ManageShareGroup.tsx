@@ -52,7 +52,7 @@ export function ManageShareGroup({ share, photoIds }: ManageShareGroupProps): Re
           value={t('share.manage.sharedCount', { sharedCount: photoIds.length })}
           hasChevron
           isDisabled={!isOnline}
-          onPress={() => router.push(`/projects/${projectId}/share/add-photos`)}
+          onPress={() => router.navigate(`/projects/${projectId}/share/add-photos`)}
         />
         <HostHintsRow photoIds={photoIds} />
         <SwitchRow

@@ -30,7 +30,7 @@ export function SyncNotice({ share, offlineMessage, style }: SyncNoticeProps): R
   if (account?.userId === share.hostUserId) {
     return null;
   }
-  const signInAction = { label: t('account.signIn'), onPress: () => router.push('/sign-in') };
+  const signInAction = { label: t('account.signIn'), onPress: () => router.navigate('/sign-in') };
   return (
     <Notice
       tone="warning"

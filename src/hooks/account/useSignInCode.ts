@@ -1,5 +1,4 @@
 import { SIGN_IN_CODE_LENGTH, signInCodeSchema } from '@shortroll/contract';
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { getInputErrorMessage, useTranslation } from '@/i18n';
@@ -27,7 +26,6 @@ const RESEND_DELAY_SECONDS = 30;
 export function useSignInCode(email: string): SignInCodeForm {
   const { t, language } = useTranslation();
   const { session, platform } = useServices();
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const showToast = useToast();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
@@ -43,9 +41,7 @@ export function useSignInCode(email: string): SignInCodeForm {
       }
       await session.verifyCode(email, submittedCode);
       platform.haptics.playEffect('success');
-      if (navigation.isFocused()) {
-        goBack();
-      }
+      goBack();
     },
     { errorDisplay: 'inline' },
   );

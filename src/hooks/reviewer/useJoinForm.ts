@@ -1,5 +1,4 @@
 import { displayNameSchema, getInputIssue, parseInvitation } from '@shortroll/contract';
-import { useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -9,6 +8,7 @@ import { getInputErrorMessage, useTranslation, type Translate } from '@/i18n';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePreference } from '../usePreference';
 import { useServices } from '../useServices';
+import { useOpenJoinedReview } from './useOpenJoinedReview';
 
 export interface JoinFormField {
   value: string;
@@ -33,8 +33,7 @@ function getNameErrorMessage(t: Translate, displayName: string): string | null {
 
 export function useJoinForm(initialInvitationText: string): JoinForm {
   const { t } = useTranslation();
-  const router = useRouter();
-  const navigation = useNavigation();
+  const openReview = useOpenJoinedReview();
   const { joinedReviews, platform } = useServices();
   const [invitationText, setInvitationText] = useState(initialInvitationText);
   const [displayName, setDisplayName] = useState(usePreference('displayName'));
@@ -51,11 +50,7 @@ export function useJoinForm(initialInvitationText: string): JoinForm {
       Keyboard.dismiss();
       const shareId = await joinedReviews.joinReview(invitation, displayName);
       platform.haptics.playEffect('success');
-      // The user may have left the screen during a slow request.
-      if (navigation.isFocused()) {
-        router.dismissTo('/');
-        router.push(`/reviews/${shareId}`);
-      }
+      openReview(shareId);
     },
     { errorDisplay: 'inline' },
   );

@@ -1,7 +1,8 @@
 import { pressButton } from '@test/support/pressButton';
 import { createTestServices, renderApp } from '@test/support/renderApp';
 import { createTestJoinedReview } from '@test/support/testJoinedReview';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { ApiError } from '@/api/apiError';
 
@@ -55,6 +56,27 @@ describe('JoinScreen', () => {
     await renderJoinScreen(`/r/${LINK_TOKEN}`);
 
     expect(screen.getByText('Invitation link added')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen that a link interrupted', async () => {
+    const { getPathname } = await renderJoinScreen('/new-project');
+    await act(async () => router.push(`/r/${LINK_TOKEN}`));
+    await pressButton('Join review');
+
+    await act(async () => router.back());
+
+    expect(getPathname()).toBe('/new-project');
+  });
+
+  it('opens no second copy of a review that is already open', async () => {
+    const { getPathname, shareId } = await renderJoinScreen('/');
+    await act(async () => router.push(`/reviews/${shareId}`));
+    await act(async () => router.push(`/r/${LINK_TOKEN}`));
+    await pressButton('Join review');
+
+    await act(async () => router.back());
+
+    expect(getPathname()).toBe('/');
   });
 
   it('reports an incomplete code and a blank name without a request', async () => {
