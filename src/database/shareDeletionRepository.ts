@@ -12,6 +12,26 @@ export async function listShareDeletions(
   return rows.map((row) => row.shareId);
 }
 
+export interface ShareDeletionCounts {
+  ownCount: number;
+  /** Excludes expired shares, because their account may never sign in on this phone again. */
+  otherAccountCount: number;
+}
+
+/** `userId` is the signed-in account, or null. */
+export async function countShareDeletions(
+  reader: SqlReader,
+  userId: string | null,
+  currentTime: number,
+): Promise<ShareDeletionCounts> {
+  const rows = await reader.queryRows<{ hostUserId: string }>(
+    'SELECT host_user_id AS hostUserId FROM share_deletions WHERE host_user_id = ? OR expires_at > ?',
+    [userId, currentTime],
+  );
+  const ownCount = rows.filter((row) => row.hostUserId === userId).length;
+  return { ownCount, otherAccountCount: rows.length - ownCount };
+}
+
 /** Returns true when the phone knows of a share that the server may still have. */
 export async function hasUndeletedShares(reader: SqlReader): Promise<boolean> {
   const rows = await reader.queryRows(

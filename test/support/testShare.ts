@@ -4,8 +4,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { upsertReviewers } from '@/database/reviewerRepository';
 import { insertSharedPhotos, updateSharedPhotoStatus } from '@/database/sharedPhotoRepository';
 import { saveShareDraft } from '@/database/shareRepository';
+import type { CoreServices } from '@/services/core/coreServices';
 import type { Services } from '@/services/createServices';
 import { writeServerShare } from '@/services/sharing/sharingContext';
+
+export type TestShareOptions = Partial<HostShare> & { reviewerNames?: string[] };
 
 const TEST_ACCOUNT = { userId: 'host-user-id', email: 'host@example.com' };
 
@@ -15,11 +18,11 @@ export async function createTestSession({ session, platform }: Services) {
   session.store.setState({ account: TEST_ACCOUNT });
 }
 
-/** Stores a share of the test account with the reviewer Zoë, without a server. */
+/** Stores a share of the test account without a server. `reviewerId` is its first reviewer. */
 export async function createTestShare(
-  { database, platform, getTime }: Services,
+  { database, platform, getTime }: CoreServices,
   { projectId, photoIds }: { projectId: string; photoIds: string[] },
-  overrides: Partial<HostShare> = {},
+  { reviewerNames = ['Zoë'], ...overrides }: TestShareOptions = {},
 ) {
   const share: HostShare = {
     id: platform.createUuid(),
@@ -35,12 +38,12 @@ export async function createTestShare(
     shortlistPhotoIds: null,
     ...overrides,
   };
-  const reviewer = {
+  const reviewers = reviewerNames.map((displayName) => ({
     id: platform.createUuid(),
-    displayName: 'Zoë',
+    displayName,
     joinedAt: 0,
     finishedRoundNumber: null,
-  };
+  }));
   await database.runTransaction(async (transaction) => {
     const { userId: hostUserId, email: hostEmail } = TEST_ACCOUNT;
     await saveShareDraft(transaction, { ...share, hostUserId, hostEmail });
@@ -48,8 +51,8 @@ export async function createTestShare(
     await writeServerShare(transaction, share);
     if (share.status !== 'uploading') {
       await updateSharedPhotoStatus(transaction, photoIds, 'uploaded');
-      await upsertReviewers(transaction, projectId, [reviewer]);
+      await upsertReviewers(transaction, projectId, reviewers);
     }
   });
-  return { share, reviewerId: reviewer.id };
+  return { share, reviewerId: reviewers[0]?.id };
 }

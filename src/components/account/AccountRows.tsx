@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Avatar, Dialog, Notice, Row, RowGroup } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useEntitlement } from '@/hooks/pro/useEntitlement';
-import { usePendingDeletionCount } from '@/hooks/share/usePendingDeletionCount';
+import { usePendingDeletionCounts } from '@/hooks/share/usePendingDeletionCounts';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
@@ -26,7 +26,7 @@ export function AccountRow(): ReactNode {
       label={t('account.signIn')}
       description={t('account.signInDescription')}
       hasChevron
-      onPress={() => router.push('/sign-in')}
+      onPress={() => router.navigate('/sign-in')}
     />
   );
 }
@@ -39,7 +39,7 @@ export function DeleteCloudDataRow(): ReactNode {
       icon="trash-outline"
       label={t('account.deletion.cloudData.label')}
       isDestructive
-      onPress={() => router.push('/account/delete-cloud-data')}
+      onPress={() => router.navigate('/account/delete-cloud-data')}
     />
   );
 }
@@ -51,7 +51,7 @@ export function SignOutGroup(): ReactNode {
   const { session } = useServices();
   const account = useAccount();
   const isPurchaser = useEntitlement()?.source === 'purchase';
-  const pendingDeletionCount = usePendingDeletionCount();
+  const pendingDeletionCount = usePendingDeletionCounts().ownCount;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const signOut = useAsyncAction(() => {
     setIsDialogOpen(false);
@@ -71,7 +71,7 @@ export function SignOutGroup(): ReactNode {
             icon="person-remove-outline"
             label={t('account.deletion.account.label')}
             isDestructive
-            onPress={() => router.push('/account/delete')}
+            onPress={() => router.navigate('/account/delete')}
           />
         </RowGroup>
       )}

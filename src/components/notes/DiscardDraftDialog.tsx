@@ -5,7 +5,6 @@ import { useTranslation } from '@/i18n';
 
 interface DiscardDraftDialogProps {
   isOpen: boolean;
-  title: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -15,6 +14,7 @@ export function DiscardDraftDialog(dialogProps: DiscardDraftDialogProps): ReactN
   return (
     <Dialog
       isDestructive
+      title={t('notes.discard.title')}
       message={t('notes.discard.message')}
       confirmLabel={t('notes.discard.confirm')}
       cancelLabel={t('notes.discard.cancel')}

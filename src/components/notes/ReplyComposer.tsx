@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useTranslation } from '@/i18n';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { NoteComposer } from './NoteComposer';
@@ -15,7 +14,6 @@ interface ReplyComposerProps {
 }
 
 export function ReplyComposer({ onSend, autoFocus }: ReplyComposerProps): ReactNode {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const guard = useDiscardGuard(text.trim() !== '');
   const { runAction: sendReply } = useAsyncAction(async () => {
@@ -29,7 +27,6 @@ export function ReplyComposer({ onSend, autoFocus }: ReplyComposerProps): ReactN
       <NoteComposer text={text} onChangeText={setText} onSubmit={sendReply} autoFocus={autoFocus} />
       <DiscardDraftDialog
         isOpen={guard.isConfirming}
-        title={t('notes.discard.title')}
         onConfirm={guard.confirmDiscard}
         onCancel={guard.cancelDiscard}
       />

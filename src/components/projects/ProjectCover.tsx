@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AssetImage } from '@/components/photo/AssetImage';
+import { COVER_CROP } from '@/components/photo/coverCrop';
 import { PreviewImage } from '@/components/reviewer/PreviewImage';
 import { CardFanArt } from '@/components/ui';
 import type { ProjectListItem } from '@/services/projects/projectList';
@@ -9,8 +10,6 @@ import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 export const COVER_ASPECT_RATIO = 7 / 4;
 
-/** Crops toward the top, so that heads stay in frame. */
-const COVER_CROP = { contentFit: 'cover', contentPosition: { top: '22%', left: '50%' } } as const;
 const FALLBACK_ART_WIDTH = 190;
 
 function CoverImage({ item }: { item: ProjectListItem }): ReactNode {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useIsSyncDelayed } from '@/hooks/projects/useIsSyncDelayed';
-import { usePendingDeletionCount } from '@/hooks/share/usePendingDeletionCount';
+import { usePendingDeletionCounts } from '@/hooks/share/usePendingDeletionCounts';
 import { useTranslation } from '@/i18n';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -13,7 +13,8 @@ export function PendingDeletionNotice(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const isSignedIn = useAccount() !== null;
-  const count = usePendingDeletionCount();
+  const { ownCount, otherAccountCount } = usePendingDeletionCounts();
+  const count = ownCount + otherAccountCount;
   const isDelayed = useIsSyncDelayed(count > 0);
   const signInAction = {
     label: t('projects.deletion.signIn'),
@@ -27,7 +28,9 @@ export function PendingDeletionNotice(): ReactNode {
         icon="time-outline"
         title={t('projects.deletion.pendingTitle', { count })}
         message={t(
-          isSignedIn ? 'projects.deletion.pendingMessage' : 'projects.deletion.signInMessage',
+          otherAccountCount === 0
+            ? 'projects.deletion.pendingMessage'
+            : 'projects.deletion.signInMessage',
         )}
         action={isSignedIn ? undefined : signInAction}
         style={styles.notice}

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AssetImage } from '@/components/photo/AssetImage';
+import { COVER_CROP } from '@/components/photo/coverCrop';
 import { Card } from '@/components/ui';
 import { useProjectPhotos } from '@/hooks/useProjectStore';
 import { createThemedStyles, SPACING } from '@/theme';
-
-/** Crops toward the top, so that heads stay in frame. */
-const COVER_POSITION = { top: '25%', left: '50%' };
 
 interface CoverCardProps {
   badge: ReactNode;
@@ -26,13 +24,7 @@ export function CoverCard({ badge, children }: CoverCardProps): ReactNode {
     <Card>
       <View style={styles.cover}>
         {cover && (
-          <AssetImage
-            assetId={cover.assetId}
-            size="full"
-            contentFit="cover"
-            fallback={<View />}
-            contentPosition={COVER_POSITION}
-          />
+          <AssetImage assetId={cover.assetId} size="full" fallback={<View />} {...COVER_CROP} />
         )}
         {badge}
       </View>

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Notice, Text } from '@/components/ui';
+import { OriginalsCaption } from '@/components/photo/OriginalsCaption';
+import { Button, Notice } from '@/components/ui';
 import { useShareAction } from '@/hooks/share/useShareAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import type { ShareOptions } from '@/services/sharing/shareLifecycle';
-import { SPACING } from '@/theme';
 
 interface CreateLinkFooterProps {
   projectId: string;
@@ -36,22 +35,7 @@ export function CreateLinkFooter({ projectId, options }: CreateLinkFooterProps):
         isDisabled={!isOnline || options.photoIds.length === 0}
         onPress={runAction}
       />
-      <View style={styles.caption}>
-        <Icon name="lock-closed" size={12} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" style={styles.captionText}>
-          {t('share.originalsStay')}
-        </Text>
-      </View>
+      <OriginalsCaption />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
-  captionText: { flexShrink: 1 },
-});

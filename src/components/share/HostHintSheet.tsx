@@ -2,8 +2,7 @@ import { hostHintSchema, MAX_HOST_HINT_LENGTH } from '@shortroll/contract';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { DiscardDraftDialog } from '@/components/notes/DiscardDraftDialog';
-import { Button, Sheet, TextField } from '@/components/ui';
+import { Button, FormSheet, TextField } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useServices } from '@/hooks/useServices';
@@ -28,14 +27,11 @@ export function HostHintSheet({ photoId, onClose }: HostHintSheetProps): ReactNo
   const projectId = useProjectState((state) => state.project.id);
   const storedHint = useProjectState((state) => (photoId ? getPhoto(state, photoId).hostHint : ''));
   const [draft, setDraft] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const text = draft ?? storedHint;
-  const hasChanges = text !== storedHint;
   const errorMessage = getInputErrorMessage(t, hostHintSchema, text);
 
   function closeSheet(): void {
     setDraft(null);
-    setIsConfirmingDiscard(false);
     onClose();
   }
 
@@ -45,40 +41,32 @@ export function HostHintSheet({ photoId, onClose }: HostHintSheetProps): ReactNo
   });
 
   return (
-    <>
-      <Sheet
-        isOpen={photoId !== null}
-        title={t('share.hints.editorTitle')}
-        isDismissible={!hasChanges}
-        onClose={hasChanges ? () => setIsConfirmingDiscard(true) : closeSheet}
-      >
-        {photoId !== null && (
-          <>
-            <PhotoFrame photoId={photoId} maxHeight={windowHeight * PHOTO_HEIGHT_FRACTION} />
-            <TextField
-              label={t('share.hints.inputLabel')}
-              placeholder={t('share.hints.placeholder')}
-              value={text}
-              onChangeText={setDraft}
-              characterLimit={MAX_HOST_HINT_LENGTH}
-              errorMessage={errorMessage}
-              multiline
-              autoFocus
-            />
-            <Button
-              label={t('common.save')}
-              isDisabled={errorMessage !== null}
-              onPress={() => saveHint(photoId)}
-            />
-          </>
-        )}
-      </Sheet>
-      <DiscardDraftDialog
-        isOpen={isConfirmingDiscard}
-        title={t('share.hints.discardTitle')}
-        onConfirm={closeSheet}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </>
+    <FormSheet
+      isOpen={photoId !== null}
+      title={t('share.hints.editorTitle')}
+      hasChanges={text !== storedHint}
+      onClose={closeSheet}
+    >
+      {photoId !== null && (
+        <>
+          <PhotoFrame photoId={photoId} maxHeight={windowHeight * PHOTO_HEIGHT_FRACTION} />
+          <TextField
+            label={t('share.hints.inputLabel')}
+            placeholder={t('share.hints.placeholder')}
+            value={text}
+            onChangeText={setDraft}
+            characterLimit={MAX_HOST_HINT_LENGTH}
+            errorMessage={errorMessage}
+            multiline
+            autoFocus
+          />
+          <Button
+            label={t('common.save')}
+            isDisabled={errorMessage !== null}
+            onPress={() => saveHint(photoId)}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button, Icon, Row, RowGroup, Sheet, Text } from '@/components/ui';
-import type { ReviewerProgress } from '@/database/reviewerRepository';
 import type { Share } from '@/database/shareRepository';
 import { useShareAction } from '@/hooks/share/useShareAction';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -8,6 +8,7 @@ export { CodeCells } from './CodeCells';
 export { CodeField } from './CodeField';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { FormSheet } from './FormSheet';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';

@@ -1,12 +1,13 @@
 import { createFakePlatform } from '@test/fakes/fakePlatform';
 import { createTestProject } from '@test/support/testProject';
-import { insertTestShareRow } from '@test/support/testShareRow';
+import { createTestShare } from '@test/support/testShare';
 import { describe, expect, it } from 'vitest';
 
 import { createCoreServices } from '@/services/core/coreServices';
 
 import type { Decision } from '../photoRepository';
 import { listProjectSummaries } from '../projectSummaryRepository';
+import { saveShareDraft } from '../shareRepository';
 
 const CURRENT_TIME = 5000;
 
@@ -18,7 +19,7 @@ async function createFixture(decisions: Decision[] = []) {
     decisions.map((decision, index) => ({ photoId: photoIds[index], decision })),
   );
   const loadSummary = async () => (await listProjectSummaries(core.database, CURRENT_TIME))[0];
-  return { database: core.database, projectId, loadSummary };
+  return { core, projectId, photoIds, loadSummary };
 }
 
 describe('listProjectSummaries', () => {
@@ -42,15 +43,16 @@ describe('listProjectSummaries', () => {
     [CURRENT_TIME + 1, 'active'],
     [CURRENT_TIME, 'expired'],
   ])('reports an active share that expires at %i as %s', async (expiresAt, expectedStatus) => {
-    const { database, projectId, loadSummary } = await createFixture();
-    await insertTestShareRow(database, projectId, { expiresAt });
+    const { core, loadSummary, ...project } = await createFixture();
+    await createTestShare(core, project, { expiresAt });
 
     expect((await loadSummary()).shareStatus).toBe(expectedStatus);
   });
 
   it('ignores a share that the server has not confirmed', async () => {
-    const { database, projectId, loadSummary } = await createFixture();
-    await insertTestShareRow(database, projectId, { code: null });
+    const { core, projectId, loadSummary } = await createFixture();
+    const draft = { id: 'share-id', projectId, hostUserId: 'user-id', hostEmail: '' };
+    await core.database.runTransaction((transaction) => saveShareDraft(transaction, draft));
 
     expect((await loadSummary()).shareStatus).toBeNull();
   });

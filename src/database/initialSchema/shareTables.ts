@@ -30,7 +30,8 @@ CREATE INDEX shared_photos_by_status ON shared_photos (project_id, status);
 
 CREATE TABLE share_deletions (
   share_id TEXT PRIMARY KEY,
-  host_user_id TEXT NOT NULL
+  host_user_id TEXT NOT NULL,
+  expires_at INTEGER NOT NULL
 ) STRICT;
 
 CREATE TABLE host_note_outbox (
@@ -76,7 +77,8 @@ CREATE INDEX notes_by_photo ON notes (photo_id, created_at);
 
 -- Also fires for the cascade from projects, so the deletion is queued in the same transaction.
 CREATE TRIGGER queue_share_deletion AFTER DELETE ON shares BEGIN
-  INSERT INTO share_deletions (share_id, host_user_id) VALUES (OLD.id, OLD.host_user_id);
+  INSERT INTO share_deletions (share_id, host_user_id, expires_at)
+  VALUES (OLD.id, OLD.host_user_id, OLD.expires_at);
 END;
 
 CREATE TRIGGER revise_manifest_for_title AFTER UPDATE OF title ON projects BEGIN

@@ -8,10 +8,13 @@ import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
-/** Fetches every review's state when the screen gains focus. Returns the pull-to-refresh action. */
+/**
+ * Fetches every review's state when the screen gains focus, and when the app returns to the
+ * foreground or reconnects on it. Returns the pull-to-refresh action.
+ */
 export function useProjectRefresh(): AsyncAction {
   const { t } = useTranslation();
-  const { sharing, joinedReviews } = useServices();
+  const { sharing, joinedReviews, deviceStatus } = useServices();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const refreshReviews = useCallback(
@@ -19,7 +22,16 @@ export function useProjectRefresh(): AsyncAction {
     [sharing, joinedReviews],
   );
 
-  useFocusEffect(useCallback(() => void refreshReviews(), [refreshReviews]));
+  useFocusEffect(
+    useCallback(() => {
+      void refreshReviews();
+      return deviceStatus.subscribe(({ isForeground }) => {
+        if (isForeground) {
+          void refreshReviews();
+        }
+      });
+    }, [deviceStatus, refreshReviews]),
+  );
 
   return useAsyncAction(async () => {
     if (isOnline) {

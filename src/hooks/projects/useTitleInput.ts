@@ -11,6 +11,7 @@ export interface TitleInput {
   setTitle(title: string): void;
   /** Returns whether the title is valid. */
   validateTitle(): boolean;
+  resetTitle(): void;
 }
 
 /** The title follows `defaultTitle` until the user types. */
@@ -29,6 +30,10 @@ export function useTitleInput(defaultTitle: string): TitleInput {
     validateTitle() {
       setIsValidated(true);
       return errorMessage === null;
+    },
+    resetTitle() {
+      setTypedTitle(null);
+      setIsValidated(false);
     },
   };
 }

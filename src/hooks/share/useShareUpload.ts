@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { getErrorMessage, useTranslation } from '@/i18n';
+import { isUploadInterrupted } from '@/services/sharing/uploadQueue';
 
 import { useAccount } from '../account/useAccount';
 import type { AsyncAction } from '../useAsyncAction';
@@ -26,7 +27,7 @@ export function useShareUpload(projectId: string): ShareUpload {
   const upload = useStore(sharing.uploadStore, (uploads) => uploads[projectId]);
   const resume = useShareAction(async () => void sharing.resumeUpload(projectId));
   const cancellation = useShareAction(() => sharing.cancelUpload(projectId));
-  const isInterrupted = upload === undefined || upload.status === 'failed';
+  const isInterrupted = isUploadInterrupted(upload);
 
   function getInterruptionMessage(): string | null {
     if (!account) {

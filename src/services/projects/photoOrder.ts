@@ -6,10 +6,13 @@ type OrderIndexes = Pick<NewPhoto, 'sortIndex' | 'sceneIndex'>;
 /** A longer interval between two consecutive photos starts a new scene. */
 const MAX_SCENE_GAP_MS = 15 * 60_000;
 
+/** Under Hermes on Android, `localeCompare` creates a Java collator for every call. */
+const FILENAME_COLLATOR = new Intl.Collator();
+
 function compareByCaptureTime(left: OrderKey, right: OrderKey): number {
   if (left.takenAt === right.takenAt) {
     // Burst frames can share a capture time, and cameras number their files in sequence.
-    return left.filename.localeCompare(right.filename);
+    return FILENAME_COLLATOR.compare(left.filename, right.filename);
   }
   return (left.takenAt ?? Infinity) < (right.takenAt ?? Infinity) ? -1 : 1;
 }

@@ -10,7 +10,7 @@ import {
   getJoinedReviewStatus,
   type JoinedReviewStatus,
 } from '../joinedReviews/reviewStatus';
-import type { UploadState } from '../sharing/uploadQueue';
+import { isUploadInterrupted, type UploadState } from '../sharing/uploadQueue';
 
 export type ProjectListItem =
   (ProjectSummary & { kind: 'project' }) | (JoinedReviewSummary & { kind: 'joinedReview' });
@@ -42,7 +42,7 @@ export function getProjectStatus(
     case null:
       return 'local';
     case 'uploading':
-      return upload?.status === 'failed' ? 'interrupted' : 'uploading';
+      return isUploadInterrupted(upload) ? 'interrupted' : 'uploading';
     case 'active':
       return 'shared';
     case 'revoked':

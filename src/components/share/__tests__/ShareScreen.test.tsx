@@ -62,6 +62,20 @@ describe('set-up', () => {
     expect(startShare).not.toHaveBeenCalled();
   });
 
+  it('does not replace a closed share when another account signs in to reopen it', async () => {
+    const { services, startShare } = await renderShareScreen({ status: 'revoked' });
+    await act(() => services.session.signOut());
+    await pressButton('Share again');
+    await pressButton('Create link');
+
+    const account = { userId: 'other-user-id', email: 'other@example.com' };
+    await act(async () => services.session.store.setState({ account }));
+    await pressButton('Close');
+
+    expect(await screen.findByText('Shared from another account')).toBeOnTheScreen();
+    expect(startShare).not.toHaveBeenCalled();
+  });
+
   it('saves a host hint', async () => {
     await renderShareScreen();
     await pressButton(/Hints for reviewers/);

@@ -38,4 +38,11 @@ export const commonMessages: Translations['common'] = {
     hours: { one: '%{count} Stunde', other: '%{count} Stunden' },
     days: { one: '%{count} Tag', other: '%{count} Tage' },
   },
+  originalsStay: 'Deine Originale bleiben auf diesem Handy',
+  discardChanges: {
+    title: 'Änderungen verwerfen?',
+    message: 'Sie sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
 };

@@ -15,7 +15,6 @@ export const libraryMessages: Translations['library'] = {
   undated: 'Ohne Datum',
   partialPhotoCount: '%{photoCount}+ Fotos',
   alreadyAdded: 'Dabei',
-  privacyNote: 'Deine Originale bleiben auf diesem Handy',
   pageFailed: 'Weitere Fotos konnten nicht geladen werden.',
   unidentifiedPhotos: {
     one: '%{count} Foto wurde nicht hinzugefügt. Gib es für Shortroll frei und versuch es erneut.',

@@ -2,7 +2,6 @@ import type { Translations } from '../../messageTypes';
 
 export const shareMessages: Translations['share'] = {
   title: 'Teilen',
-  originalsStay: 'Deine Originale bleiben auf diesem Handy',
   showAi: 'KI-Vorschläge für alle zeigen',
   setup: {
     photosTitle: 'Diese Fotos teilen',
@@ -33,7 +32,6 @@ export const shareMessages: Translations['share'] = {
     editLabel: 'Hinweis zu %{photo} bearbeiten: %{hint}',
     inputLabel: 'Hinweis',
     placeholder: 'Das hier für die Dankeskarten?',
-    discardTitle: 'Änderungen verwerfen?',
   },
   upload: {
     title: 'Vorschauen werden hochgeladen',

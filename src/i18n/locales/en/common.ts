@@ -36,4 +36,11 @@ export const commonMessages = {
     hours: { one: '%{count} hour', other: '%{count} hours' },
     days: { one: '%{count} day', other: '%{count} days' },
   },
+  originalsStay: 'Your originals stay on this phone',
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'They haven’t been saved yet.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 };

@@ -13,7 +13,6 @@ export const libraryMessages = {
   undated: 'No date',
   partialPhotoCount: '%{photoCount}+ photos',
   alreadyAdded: 'Added',
-  privacyNote: 'Your originals stay on this phone',
   pageFailed: 'More photos couldn’t be loaded.',
   unidentifiedPhotos: {
     one: '%{count} photo couldn’t be added. Give Shortroll access to it, then try again.',

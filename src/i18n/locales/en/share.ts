@@ -1,6 +1,5 @@
 export const shareMessages = {
   title: 'Share',
-  originalsStay: 'Your originals stay on this phone',
   showAi: 'Show AI suggestions to reviewers',
   setup: {
     photosTitle: 'Photos to share',
@@ -30,7 +29,6 @@ export const shareMessages = {
     editLabel: 'Edit the hint on %{photo}: %{hint}',
     inputLabel: 'Hint',
     placeholder: 'This one for the thank-you cards?',
-    discardTitle: 'Discard your changes?',
   },
   upload: {
     title: 'Uploading previews',

@@ -38,4 +38,11 @@ export const commonMessages: Translations['common'] = {
     hours: { one: '%{count} hora', other: '%{count} horas' },
     days: { one: '%{count} día', other: '%{count} días' },
   },
+  originalsStay: 'Tus originales se quedan en este teléfono',
+  discardChanges: {
+    title: '¿Descartar los cambios?',
+    message: 'Aún no se han guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
 };

@@ -15,7 +15,6 @@ export const libraryMessages: Translations['library'] = {
   undated: 'Sin fecha',
   partialPhotoCount: '%{photoCount}+ fotos',
   alreadyAdded: 'Añadida',
-  privacyNote: 'Tus originales se quedan en este teléfono',
   pageFailed: 'No se pudieron cargar más fotos.',
   unidentifiedPhotos: {
     one: 'No se pudo añadir %{count} foto. Permite que Shortroll acceda a ella y vuelve a intentarlo.',

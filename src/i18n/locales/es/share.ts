@@ -2,7 +2,6 @@ import type { Translations } from '../../messageTypes';
 
 export const shareMessages: Translations['share'] = {
   title: 'Compartir',
-  originalsStay: 'Tus originales se quedan en este teléfono',
   showAi: 'Mostrar sugerencias de IA a quienes votan',
   setup: {
     photosTitle: 'Fotos que compartir',
@@ -36,7 +35,6 @@ export const shareMessages: Translations['share'] = {
     editLabel: 'Editar la pista de %{photo}: %{hint}',
     inputLabel: 'Pista',
     placeholder: '¿Esta para las tarjetas de agradecimiento?',
-    discardTitle: '¿Descartar los cambios?',
   },
   upload: {
     title: 'Subiendo vistas previas',

@@ -38,4 +38,11 @@ export const commonMessages: Translations['common'] = {
     hours: { other: '%{count}시간' },
     days: { other: '%{count}일' },
   },
+  originalsStay: '원본은 이 휴대폰에만 있어요',
+  discardChanges: {
+    title: '변경 내용을 버릴까요?',
+    message: '아직 저장하지 않았어요.',
+    confirm: '버리기',
+    cancel: '계속 수정하기',
+  },
 };

@@ -15,7 +15,6 @@ export const libraryMessages: Translations['library'] = {
   undated: '날짜 없음',
   partialPhotoCount: '사진 %{photoCount}장 이상',
   alreadyAdded: '추가됨',
-  privacyNote: '원본은 이 휴대폰에만 있어요',
   pageFailed: '사진을 더 불러오지 못했어요.',
   unidentifiedPhotos: {
     other: '사진 %{count}장을 추가하지 못했어요. Shortroll의 접근을 허용한 뒤 다시 시도해 주세요.',

@@ -2,7 +2,6 @@ import type { Translations } from '../../messageTypes';
 
 export const shareMessages: Translations['share'] = {
   title: '공유',
-  originalsStay: '원본은 이 휴대폰에만 있어요',
   showAi: '리뷰어에게 AI 제안 표시',
   setup: {
     photosTitle: '공유할 사진',
@@ -32,7 +31,6 @@ export const shareMessages: Translations['share'] = {
     editLabel: '%{photo}의 힌트 수정: %{hint}',
     inputLabel: '힌트',
     placeholder: '감사 카드에 이 사진 어때요?',
-    discardTitle: '변경 내용을 버릴까요?',
   },
   upload: {
     title: '미리보기 업로드 중',

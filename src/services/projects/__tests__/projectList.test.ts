@@ -1,7 +1,7 @@
 import { createFakePlatform } from '@test/fakes/fakePlatform';
 import { createTestJoinedReview } from '@test/support/testJoinedReview';
 import { createTestProject } from '@test/support/testProject';
-import { insertTestShareRow } from '@test/support/testShareRow';
+import { createTestShare } from '@test/support/testShare';
 import { describe, expect, it, vi } from 'vitest';
 
 import { updateClosedFlag } from '@/database/joinedReviewRepository';
@@ -41,13 +41,16 @@ describe('listProjectItems', () => {
 });
 
 describe('getProjectStatus', () => {
-  it('reports a failed upload as interrupted', async () => {
+  it.each([
+    [{ status: 'running' }, 'uploading'],
+    [{ status: 'failed', error: null }, 'interrupted'],
+    [undefined, 'interrupted'],
+  ] as const)('reports the upload state %j as %s', async (upload, expectedStatus) => {
     const { services, loadItems } = await createFixture();
-    const { projectId } = await createTestProject(services);
-    await insertTestShareRow(services.database, projectId, { status: 'uploading' });
+    await createTestShare(services, await createTestProject(services), { status: 'uploading' });
     const [item] = await loadItems();
 
-    expect(getProjectStatus(item, { status: 'failed', error: null })).toBe('interrupted');
+    expect(getProjectStatus(item, upload)).toBe(expectedStatus);
   });
 });
 

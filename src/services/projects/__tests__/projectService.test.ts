@@ -1,6 +1,6 @@
 import { createTestAssets } from '@test/fakes/fakePhotoLibrary';
 import { createFakePlatform } from '@test/fakes/fakePlatform';
-import { insertTestShareRow } from '@test/support/testShareRow';
+import { createTestShare } from '@test/support/testShare';
 import { describe, expect, it, vi } from 'vitest';
 
 import { listProjectPhotos } from '@/database/photoRepository';
@@ -139,8 +139,9 @@ describe('deleteProject', () => {
   });
 
   it('queues the deletion of the share', async () => {
-    const { projects, projectId, database } = await createFixture();
-    await insertTestShareRow(database, projectId);
+    const fixture = await createFixture();
+    const { projects, projectId, database } = fixture;
+    await createTestShare(fixture, { projectId, photoIds: [] });
 
     await projects.deleteProject(projectId);
 
