@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { dragProjectCard, getProjectCard, pressProjectMenuItem } from './support/projects';
 import { seedProject } from './support/seedProject';
+import { waitForStableScreen } from './support/waitForStableScreen';
 
 test('acceptance 01: a fresh install shows the empty state and no sign-in prompt', async ({
   openDevice,
@@ -51,4 +52,21 @@ test('photos are added later without duplicates', async ({ openDevice }) => {
   await expect(getProjectCard(page, 'Lakeside wedding')).toContainText(
     '2 kept · 0 skipped · 18 undecided',
   );
+});
+
+test('the Rename sheet ends at the bottom edge when typing starts while it opens', async ({
+  openDevice,
+}) => {
+  const device = await openDevice();
+  const { page } = device;
+  await seedProject(device, { photoCount: 1 });
+  await pressProjectMenuItem(page, 'Lakeside wedding', 'Rename');
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Lisbon');
+  await waitForStableScreen(page);
+
+  const sheet = page.getByRole('dialog', { name: 'Rename project' });
+  await expect
+    .poll(() => sheet.evaluate((element) => Math.round(element.getBoundingClientRect().bottom)))
+    .toBe(844);
 });

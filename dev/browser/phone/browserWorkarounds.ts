@@ -1,5 +1,15 @@
 import { Appearance, TextInput } from 'react-native';
 
+function resetSheetContainerScroll({ target }: Event): void {
+  if (
+    target instanceof Element &&
+    target.querySelector('[role="dialog"]') &&
+    getComputedStyle(target).overflowY === 'hidden'
+  ) {
+    target.scrollTop = 0;
+  }
+}
+
 export function installBrowserWorkarounds(): void {
   // Dragging an image would start the browser's drag and drop, which cancels a pan gesture.
   document.addEventListener('dragstart', (event) => event.preventDefault());
@@ -7,11 +17,8 @@ export function installBrowserWorkarounds(): void {
   // The bottom sheet's text input calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
-  // Focusing a field while its sheet slides in would scroll the sheet's clipped container.
-  const originalFocus = HTMLElement.prototype.focus;
-  HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
-    originalFocus.call(this, { preventScroll: true, ...options });
-  };
+  // To reveal a focused field in a sheet that is sliding in, Chromium scrolls the clipped container.
+  document.addEventListener('scroll', resetSheetContainerScroll, { capture: true });
 
   // react-native-web reads the same media query that it listens to. Chromium omits the change event
   // when such a read comes first, so read a new query instead.
