@@ -4,6 +4,29 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'server/test/**', 'e2e/**'];
 
+const MISSING_ON_PHONE = 'Hermes or React Native lacks it; see docs/phone.md.';
+
+/** The DOM types and the libraries' types declare these, and Chromium and Node implement them. */
+const PHONE_RUNTIME_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'localStorage', 'location', 'navigator', 'window'].map(
+      (name) => ({ name, message: MISSING_ON_PHONE }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      { object: 'signal', property: 'reason' },
+      { property: 'formatRange' },
+      { property: 'formatToParts' },
+      { property: 'throwIfAborted' },
+      { property: 'toSorted' },
+    ].map((restriction) => ({ ...restriction, message: MISSING_ON_PHONE })),
+  ],
+};
+
 /** Forbids imports of `dev/` and of the given `src/` layers from the production code in `files`. */
 function restrictImports(files, forbiddenLayers) {
   const patterns = [
@@ -55,6 +78,11 @@ module.exports = defineConfig([
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  {
+    files: ['app/**', 'src/**', 'packages/*/src/**'],
+    ignores: TEST_FILES,
+    rules: PHONE_RUNTIME_RULES,
+  },
   restrictImports(['index.ts', 'app/**', 'src/**', 'packages/**', 'server/src/**'], []),
   restrictImports(['src/{services,store}/**'], ['components', 'hooks']),
   restrictImports(['src/{api,database,platform}/**'], ['components', 'hooks', 'services', 'store']),

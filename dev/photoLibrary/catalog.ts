@@ -30,7 +30,7 @@ function compareNewestFirst(left: LibraryAsset, right: LibraryAsset): number {
 /** Extends `files`, which are sorted newest first, into the past until there are `assetCount`. */
 function repeatAssets(files: LibraryAsset[], assetCount: number): LibraryAsset[] {
   const assets = [...files];
-  let takenAt = files.findLast((file) => file.takenAt !== null)?.takenAt ?? 0;
+  let takenAt = files.flatMap((file) => file.takenAt ?? []).at(-1) ?? 0;
   for (let repetitionIndex = 1; files.length > 0 && assets.length < assetCount; repetitionIndex++) {
     for (const [fileIndex, file] of files.entries()) {
       const gapMs = (files[fileIndex - 1]?.takenAt ?? Infinity) - (file.takenAt ?? 0);
@@ -73,7 +73,7 @@ function selectPage(assets: LibraryAsset[], query: CatalogQuery): LibraryAsset[]
 }
 
 export function createCatalog(files: LibraryAsset[]): Catalog {
-  const sortedFiles = files.toSorted(compareNewestFirst);
+  const sortedFiles = [...files].sort(compareNewestFirst);
   const relativePaths = new Set(files.map(({ id }) => id));
   const assetsByCount = new Map<number, LibraryAsset[]>();
 

@@ -50,7 +50,11 @@ async function openReader(uri: string): Promise<ByteReader> {
 
 async function listDirectory(path: FilePath): Promise<string[]> {
   const directory = await getDirectory(path).catch(ignoreNotFound);
-  return directory ? Array.fromAsync(directory.keys()) : [];
+  const names: string[] = [];
+  for await (const name of directory?.keys() ?? []) {
+    names.push(name);
+  }
+  return names;
 }
 
 /** Keeps the app's files in the origin private file system, where they survive a reload. */
