@@ -39,7 +39,9 @@ interface ZoomGestures {
 
 export function useZoomGestures({ zoom, viewport, onSingleTap }: ZoomOptions): ZoomGestures {
   const cardSize = useSharedValue<Size | null>(null);
-  const isZoomActive = useDerivedValue(() => zoom.get().scale > 1);
+  const isPinching = useSharedValue(false);
+  // An inward pinch stays at scale 1, and its first finger must not count as a swipe.
+  const isZoomActive = useDerivedValue(() => isPinching.get() || zoom.get().scale > 1);
   const [isZoomed, setIsZoomed] = useState(false);
 
   useAnimatedReaction(
@@ -68,11 +70,13 @@ export function useZoomGestures({ zoom, viewport, onSingleTap }: ZoomOptions): Z
     }
 
     const pinch = Gesture.Pinch()
+      .onStart(() => isPinching.set(true))
       .onChange(({ scaleChange, focalX, focalY }) => {
         const scale = zoom.get().scale * scaleChange;
         zoom.set(limitZoom(zoomAtPoint(zoom.get(), scale, { x: focalX, y: focalY }, viewport)));
       })
-      .onEnd(resetSlightZoom);
+      .onEnd(resetSlightZoom)
+      .onFinalize(() => isPinching.set(false));
 
     const pan = Gesture.Pan()
       .averageTouches(true)
