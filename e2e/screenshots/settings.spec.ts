@@ -26,6 +26,8 @@ test('accessibility: settings', async ({ openDevice, server }) => {
   );
   await expect(page.getByText(email)).toBeVisible();
   await captureState(page, 'settings', 'signed-in');
+  await page.getByRole('button', { name: 'Open-source licenses' }).scrollIntoViewIfNeeded();
+  await captureState(page, 'settings', 'help');
 
   await captureSheet(page, 'Language', 'language');
   await captureSheet(page, 'Appearance', 'appearance');

@@ -86,10 +86,9 @@ function PhotoNotes({ photoId }: { photoId: string }): ReactNode {
   const { scrollViewProps, requestScroll } = useScrollToNewNote();
   const { reportContent } = useSupportEmail();
   const reportAction = {
-    icon: 'flag-outline',
-    label: t('settings.support.report'),
+    label: t('settings.support.reportAction'),
     onPress: () => reportContent({ shareId, photoId }),
-  } as const;
+  };
 
   function sendNote(text: string): Promise<unknown> {
     requestScroll();

@@ -46,7 +46,7 @@ it("names the share and the photo in a reviewer's report", async () => {
   const { shareId, photoIds } = await createTestJoinedReview(services, { photoCount: 1 });
   await renderApp({ services, initialUrl: `/reviews/${shareId}/notes?photoId=${photoIds[0]}` });
 
-  await pressButton('Report a photo or note');
+  await pressButton('Report');
 
   expect(openUrl).toHaveBeenCalledWith(
     expect.stringContaining(`shareId%20${shareId}%0D%0AphotoId%20${photoIds[0]}`),

@@ -62,6 +62,7 @@ export const settingsMessages: Translations['settings'] = {
     title: 'Hilfe',
     contact: 'Support kontaktieren',
     report: 'Foto oder Notiz melden',
+    reportAction: 'Melden',
     contactSubject: 'Shortroll-Support',
     reportSubject: 'Inhalt in Shortroll melden',
     reportPrompt:

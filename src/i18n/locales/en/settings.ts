@@ -60,6 +60,7 @@ export const settingsMessages = {
     title: 'Help',
     contact: 'Contact support',
     report: 'Report a photo or note',
+    reportAction: 'Report',
     contactSubject: 'Shortroll support',
     reportSubject: 'Shortroll content report',
     reportPrompt: 'Tell us which photo or note this is about, and what is wrong with it:',

@@ -62,6 +62,7 @@ export const settingsMessages: Translations['settings'] = {
     title: 'Ayuda',
     contact: 'Contactar con soporte',
     report: 'Denunciar una foto o nota',
+    reportAction: 'Denunciar',
     contactSubject: 'Soporte de Shortroll',
     reportSubject: 'Denuncia de contenido en Shortroll',
     reportPrompt: 'Cuéntanos de qué foto o nota se trata y cuál es el problema:',

@@ -61,6 +61,7 @@ export const settingsMessages: Translations['settings'] = {
     title: '도움말',
     contact: '문의하기',
     report: '사진이나 메모 신고하기',
+    reportAction: '신고',
     contactSubject: 'Shortroll 문의',
     reportSubject: 'Shortroll 콘텐츠 신고',
     reportPrompt: '어떤 사진이나 메모인지, 무엇이 문제인지 알려 주세요:',
