@@ -34,7 +34,10 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 
 const TEST_SETTINGS: Partial<DevSettings> = { permission: 'granted', isIdlePreloadEnabled: false };
 
-async function createContext(browser: Browser, options: DeviceOptions): Promise<BrowserContext> {
+async function createContext(
+  browser: Pick<Browser, 'newContext'>,
+  options: DeviceOptions,
+): Promise<BrowserContext> {
   const context = await browser.newContext({
     baseURL: options.appUrl,
     viewport: { width: 390, height: 844 },
@@ -72,7 +75,10 @@ async function launchApp(page: Page, path: string): Promise<void> {
 }
 
 /** Depends on no fixture, so that benchmarks can use it outside the test runner. */
-export async function launchDevice(browser: Browser, options: DeviceOptions): Promise<Device> {
+export async function launchDevice(
+  browser: Pick<Browser, 'newContext'>,
+  options: DeviceOptions,
+): Promise<Device> {
   const context = await createContext(browser, options);
   const page = await context.newPage();
   await launchApp(page, '/');
