@@ -140,5 +140,5 @@ test('accessibility: cloud AI consent with a share and a low quota', async ({
 
   await getButton(page, 'Stop').click();
   await requestConsent(page);
-  await captureWithText(page, 'Use on-device review', 'cloud-over-quota');
+  await captureWithText(page, 'Use on-device AI', 'cloud-over-quota');
 });

@@ -67,6 +67,7 @@ function JoinForm({ linkToken }: { linkToken: string | undefined }): ReactNode {
       <TextField
         ref={nameInputRef}
         label={t('reviewer.join.nameLabel')}
+        placeholder={t('reviewer.join.namePlaceholder')}
         characterLimit={MAX_DISPLAY_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="given-name"

@@ -103,7 +103,7 @@ describe('selection', () => {
   it('restores a cleared selection with Undo', async () => {
     await renderNewProject();
     await pressButton('Select all');
-    await pressButton('Clear');
+    await pressButton('Deselect all');
 
     await pressButton('Undo');
 

@@ -55,7 +55,7 @@ export const errorsMessages: Translations['errors'] = {
     invalid_sign_in_code: 'Der Code stimmt nicht. Sieh in der neuesten E-Mail nach.',
     sign_in_code_expired: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     too_many_attempts: 'Zu viele Versuche. Warte etwas und fordere dann einen neuen Code an.',
-    closed: 'Diese Abstimmung ist geschlossen. Bitte den Host, sie wieder zu öffnen.',
+    closed: 'Diese Abstimmung ist beendet. Bitte den Host, sie wieder zu öffnen.',
     invitation_not_found:
       'Diese Abstimmung konnten wir nicht finden. Prüfe den Code oder bitte den Host um einen neuen Link.',
     review_full: 'Diese Abstimmung ist voll. Bitte den Host, Platz für dich zu schaffen.',
@@ -66,7 +66,7 @@ export const errorsMessages: Translations['errors'] = {
     preview_corrupt: 'Eine Vorschau kam beschädigt an. Versuche es noch einmal.',
     previews_missing: 'Einige Vorschauen fehlen noch. Setze den Upload fort.',
     storage_quota_exceeded:
-      'Dein Cloud-Speicher ist voll. Schließe eine ältere Abstimmung, um Platz zu schaffen.',
+      'Dein Cloud-Speicher ist voll. Beende eine ältere Abstimmung, um Platz zu schaffen.',
     note_limit_reached: 'Du hast das Notizlimit dieser Abstimmung erreicht.',
     pro_required: 'Dafür brauchst du Shortroll Pro.',
     invalid_access_code: 'Dieser Zugangscode ist ungültig. Prüfe ihn noch einmal.',
@@ -80,6 +80,6 @@ export const errorsMessages: Translations['errors'] = {
     purchases_unavailable:
       'Wir können Käufe gerade nicht bestätigen. Falls du bezahlt hast, stelle den Kauf später wieder her.',
     ai_quota_exceeded:
-      'Das Tageslimit der Cloud-Prüfung ist erreicht. Versuche es morgen oder prüfe auf dem Gerät.',
+      'Das Tageslimit der Cloud-Prüfung ist erreicht. Versuche es morgen oder prüfe auf dem Handy.',
   },
 };

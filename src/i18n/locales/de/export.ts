@@ -41,7 +41,7 @@ export const exportMessages: Translations['export'] = {
     },
     full_access_required: {
       title: 'Alben brauchen vollen Zugriff',
-      message: 'Du hast nur einige Fotos erlaubt. Erlaube alle oder nimm ZIP oder CSV.',
+      message: 'Du hast nur einige Fotos freigegeben. Gib alle frei oder nimm ZIP oder CSV.',
     },
     allow: 'Zugriff erlauben',
     openSettings: 'Einstellungen öffnen',
@@ -107,7 +107,7 @@ export const exportMessages: Translations['export'] = {
     not_allowed: {
       title: 'Kein Zugriff',
       advice:
-        'Nicht unter den erlaubten Fotos oder gelöscht. Erlaube vollen Zugriff und exportiere erneut.',
+        'Nicht unter den freigegebenen Fotos oder gelöscht. Erlaube vollen Zugriff und exportiere erneut.',
     },
     in_cloud: {
       title: 'Noch in iCloud',

@@ -85,10 +85,10 @@ export const historyMessages: Translations['history'] = {
     none: 'Keine Stimme',
   },
   aiRun: {
-    device: 'KI-Prüfung auf dem Gerät',
+    device: 'KI-Prüfung auf dem Handy',
     cloud: 'KI-Prüfung in der Cloud',
     blurryCount: { one: '%{count} unscharf', other: '%{count} unscharf' },
-    groupCount: { one: '%{count} ähnliche Gruppe', other: '%{count} ähnliche Gruppen' },
+    groupCount: { one: '%{count} Serie', other: '%{count} Serien' },
   },
   export: {
     album: 'Album gespeichert',

@@ -17,9 +17,9 @@ export const libraryMessages: Translations['library'] = {
   alreadyAdded: 'Dabei',
   pageFailed: 'Weitere Fotos konnten nicht geladen werden.',
   unidentifiedPhotos: {
-    one: '%{count} Foto wurde nicht hinzugefügt. Gib es für Shortroll frei und versuch es erneut.',
+    one: '%{count} Foto wurde nicht hinzugefügt. Gib es für Shortroll frei und versuche es erneut.',
     other:
-      '%{count} Fotos wurden nicht hinzugefügt. Gib sie für Shortroll frei und versuch es erneut.',
+      '%{count} Fotos wurden nicht hinzugefügt. Gib sie für Shortroll frei und versuche es erneut.',
   },
   limit: {
     title: 'Limit erreicht',
@@ -44,15 +44,15 @@ export const libraryMessages: Translations['library'] = {
     limitedMessage: 'Wähle, welche Fotos Shortroll sehen darf, dann erscheinen sie hier.',
     filterTitle: 'Hier gibt es keine Fotos',
     filterMessage: 'Probiere ein anderes Album oder einen anderen Zeitraum.',
-    clearFilter: 'Alle Fotos zeigen',
+    clearFilter: 'Alle Fotos anzeigen',
   },
   calendar: {
     instruction: 'Tippe auf den ersten und den letzten Tag.',
-    previousMonth: 'Voriger Monat',
+    previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
-    previousYear: 'Voriges Jahr',
+    previousYear: 'Vorheriges Jahr',
     nextYear: 'Nächstes Jahr',
-    apply: 'Fotos zeigen',
+    apply: 'Fotos anzeigen',
     presets: {
       anyDate: 'Beliebig',
       today: 'Heute',

@@ -23,7 +23,7 @@ export const notesMessages: Translations['notes'] = {
   empty: {
     title: 'Noch keine Notizen',
     message: 'Wenn jemand etwas zu einem Foto schreibt, erscheint die Notiz hier in Sekunden.',
-    action: 'Teilen öffnen',
+    action: 'Abstimmung verwalten',
     photoMessage: 'Noch keine Notizen zu diesem Foto.',
   },
   notShared: {

@@ -68,7 +68,7 @@ export const proMessages: Translations['pro'] = {
     },
     storeUnavailable: {
       title: 'Käufe sind nicht verfügbar',
-      message: 'Versuch es später oder löse einen Code ein.',
+      message: 'Versuche es später oder löse einen Code ein.',
     },
     pending: {
       title: 'Warten auf Freigabe',
@@ -84,7 +84,7 @@ export const proMessages: Translations['pro'] = {
     },
     refused: {
       title: 'Zahlung abgelehnt',
-      message: 'Prüfe deine Zahlungsart und versuch es erneut.',
+      message: 'Prüfe deine Zahlungsart und versuche es erneut.',
     },
     nothingToRestore: {
       title: 'Kein Kauf gefunden',

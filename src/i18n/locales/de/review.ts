@@ -23,11 +23,11 @@ export const reviewMessages: Translations['review'] = {
     },
     notAllowed: {
       title: 'Kein Zugriff auf dieses Foto',
-      message: 'Es gehört nicht zu den erlaubten Fotos oder wurde gelöscht.',
+      message: 'Es gehört nicht zu den freigegebenen Fotos oder wurde gelöscht.',
     },
     downloading: 'Wird aus iCloud geladen …',
     allowAccess: 'Zugriff erlauben',
-    choosePhotos: 'Fotos auswählen',
+    choosePhotos: 'Mehr Fotos freigeben',
   },
   pager: {
     label: 'Foto %{position} von %{total}, %{decision}',
@@ -48,7 +48,7 @@ export const reviewMessages: Translations['review'] = {
   keptOfTarget: '%{keptCount} von %{targetCount} behalten',
   openGrid: 'Raster anzeigen',
   saveFailed:
-    'Die Änderung wurde nicht gespeichert. Prüfe den Speicherplatz und versuch es noch einmal.',
+    'Die Änderung wurde nicht gespeichert. Prüfe den Speicherplatz und versuche es noch einmal.',
   notFound: {
     title: 'Projekt nicht gefunden',
     message: 'Vielleicht wurde es von diesem Handy gelöscht.',

@@ -14,6 +14,7 @@ export const reviewerMessages: Translations['reviewer'] = {
     linkAdded: 'Einladungslink eingefügt',
     removeLink: 'Link entfernen',
     nameLabel: 'Dein Name',
+    namePlaceholder: 'Wie der Host dich kennt',
     nameRequired: 'Gib deinen Namen ein, damit der Host weiß, wer abstimmt.',
     privacy: 'Nur der Host sieht deine Stimmen. Notizen sehen alle, mit deinem Namen.',
     submit: 'Beitreten',
@@ -24,7 +25,7 @@ export const reviewerMessages: Translations['reviewer'] = {
       },
       review_full: {
         title: 'Diese Abstimmung ist voll',
-        message: 'Bitte den Host, Platz für dich zu machen.',
+        message: 'Bitte den Host, Platz für dich zu schaffen.',
       },
       join_rate_limited: {
         title: 'Zu viele falsche Codes',

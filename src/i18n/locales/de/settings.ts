@@ -22,15 +22,15 @@ export const settingsMessages: Translations['settings'] = {
     localGroup: 'Bleibt auf diesem Handy',
     uploadGroup: 'Wird nur auf deinen Wunsch gesendet',
     footnote:
-      'In den Einstellungen kannst du deine Cloud-Daten löschen: geteilte Abstimmungen samt Vorschauen, Stimmen und Notizen. Deine Projekte bleiben auf diesem Handy.',
+      'In den Einstellungen kannst du deine Cloud-Daten löschen: geteilte Abstimmungen samt Vorschauen, Stimmen und Notizen sowie die Ergebnisse der Cloud-Prüfung. Deine Projekte bleiben auf diesem Handy.',
     originals: {
       title: 'Fotos in voller Größe',
       message: 'Shortroll lädt nie deine Originale, ihre Dateinamen oder Aufnahmeorte hoch.',
     },
     decisions: {
-      title: 'Deine Auswahl und Hinweise',
+      title: 'Entscheidungen und Verlauf',
       message:
-        'Wischen und die KI-Prüfung auf dem Gerät laufen ohne Verbindung. Andere sehen Vorschläge nur, wenn du sie einschaltest.',
+        'Wischen und die KI-Prüfung auf dem Handy laufen ohne Verbindung. Andere sehen deine Auswahl nur, wenn du sie veröffentlichst, und KI-Vorschläge nur, wenn du sie einschaltest.',
     },
     signIn: {
       title: 'Wenn du dich anmeldest',
@@ -39,7 +39,7 @@ export const settingsMessages: Translations['settings'] = {
     share: {
       title: 'Wenn du teilst',
       message:
-        'Der Titel, deine Hinweise und Notizen, die Zeit zwischen den Aufnahmen und Vorschauen bis %{longEdge} px ohne Kameradaten. Vorschauen werden gelöscht, wenn du die Abstimmung schließt, oder 7 Tage nach ihrem Ablauf.',
+        'Der Titel, deine Hinweise und Notizen, die Zeit zwischen den Aufnahmen und Vorschauen bis %{longEdge} px ohne Kameradaten. Vorschauen werden gelöscht, wenn du die Abstimmung beendest, oder 7 Tage nach ihrem Ablauf.',
     },
     join: {
       title: 'Wenn du mit abstimmst',

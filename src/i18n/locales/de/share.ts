@@ -5,7 +5,7 @@ export const shareMessages: Translations['share'] = {
   showAi: 'KI-Vorschläge für alle zeigen',
   setup: {
     photosTitle: 'Diese Fotos teilen',
-    scopes: { all: 'Alle Fotos', notSkipped: 'Alle außer ausgelassene', kept: 'Nur behaltene' },
+    scopes: { all: 'Alle Fotos', notSkipped: 'Ohne ausgelassene', kept: 'Nur behaltene' },
     optionsTitle: 'Optionen',
     expiry: 'Laufzeit',
     previewSize: 'Vorschaugröße',
@@ -138,7 +138,7 @@ export const shareMessages: Translations['share'] = {
         'Niemand sieht die Fotos mehr. Wenn du verlängerst, funktionieren derselbe Code und Link wieder.',
       action: 'Verlängern',
     },
-    showResults: 'Ergebnisse ansehen',
+    showResults: 'Ergebnis ansehen',
   },
   otherAccount: {
     title: 'Mit einem anderen Konto geteilt',

@@ -70,6 +70,6 @@ export const errorsMessages = {
       'This purchase belongs to another account. Sign in with the email you used to buy it.',
     purchases_unavailable: 'We can’t confirm purchases right now. If you paid, use Restore later.',
     ai_quota_exceeded:
-      'You’ve reached today’s limit for cloud review. Try again tomorrow, or use on-device review.',
+      'You’ve reached today’s limit for cloud AI. Try again tomorrow, or use on-device AI.',
   },
 };

@@ -51,7 +51,7 @@ export const exportMessages = {
   },
   failure: {
     title: 'The export didn’t finish',
-    message: 'Your photos are safe. Please try again.',
+    message: 'Your photos are safe. Try again in a moment.',
   },
   progress: {
     checking: 'Getting the originals',

@@ -43,8 +43,8 @@ export const hintsMessages = {
       other: 'Check %{count} photos in the cloud',
     },
     proBadge: 'Pro',
-    offline: 'You’re offline. Cloud review needs a connection, but on-device review still works.',
-    pausedOffline: 'You’re offline. Cloud review continues when you reconnect.',
+    offline: 'You’re offline. Cloud AI needs a connection, but on-device AI still works.',
+    pausedOffline: 'You’re offline. Cloud AI continues when you reconnect.',
     uploading: 'Keep Shortroll open while the previews upload.',
     analyzing: 'Checking in the cloud. You can leave the app and come back later.',
   },
@@ -99,8 +99,8 @@ export const hintsMessages = {
     reuseTitle: 'Use your shared previews?',
     sizeTitle: 'Small previews only',
     sizeMessage:
-      'Up to %{longEdge} px, with no location or file name. Your originals stay on this phone.',
-    deletionTitle: 'Deleted when the review ends',
+      'Up to %{longEdge} px, with no location or filename. Your originals stay on this phone.',
+    deletionTitle: 'Deleted once they’re checked',
     deletionMessage: 'If it’s interrupted, they’re deleted after 24 hours.',
     reusedTitle: {
       one: '%{count} shared preview is reused',
@@ -115,8 +115,8 @@ export const hintsMessages = {
     reset: 'The limit resets %{relativeTime}, at %{time}.',
     deferred: { one: '%{count} photo has to wait', other: '%{count} photos have to wait' },
     exceededTitle: 'Over today’s limit',
-    alternative: 'On-device review has no limit. It finds blur, faces and similar shots right now.',
-    useDevice: 'Use on-device review',
+    alternative: 'On-device AI has no limit. It finds blur, faces and similar shots right now.',
+    useDevice: 'Use on-device AI',
   },
   compare: {
     title: 'Similar shots',

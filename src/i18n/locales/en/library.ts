@@ -6,7 +6,7 @@ export const libraryMessages = {
   dates: 'Dates',
   searchPhotos: 'Search Photos',
   selectAll: 'Select all',
-  clearSelection: 'Clear',
+  clearSelection: 'Deselect all',
   selectionCleared: 'Selection cleared',
   selectDay: 'Select day',
   deselectDay: 'Deselect day',

@@ -21,7 +21,7 @@ export const notesMessages = {
   empty: {
     title: 'No notes yet',
     message: 'When reviewers write about a photo, their notes appear here within seconds.',
-    action: 'Open sharing',
+    action: 'Manage sharing',
     photoMessage: 'No notes on this photo yet.',
   },
   notShared: {

@@ -25,7 +25,7 @@ export const reviewMessages = {
     },
     downloading: 'Downloading from iCloud…',
     allowAccess: 'Allow access',
-    choosePhotos: 'Choose photos',
+    choosePhotos: 'Allow more photos',
   },
   pager: {
     label: 'Photo %{position} of %{total}, %{decision}',

@@ -2,7 +2,7 @@ export const reviewerMessages = {
   join: {
     title: 'Join a review',
     invitedTitle: 'You’re invited',
-    message: 'Enter the code or paste the link that the host sent you. You don’t need an account.',
+    message: 'Enter the code or paste the link the host sent you. You don’t need an account.',
     invitedMessage: 'Add your name, then swipe to help pick the best photos. No account needed.',
     invitationLabel: 'Code or link',
     invitationPlaceholder: '6 characters',
@@ -12,6 +12,7 @@ export const reviewerMessages = {
     linkAdded: 'Invitation link added',
     removeLink: 'Remove link',
     nameLabel: 'Your name',
+    namePlaceholder: 'As the host knows you',
     nameRequired: 'Enter your name, so the host knows who voted.',
     privacy: 'Only the host sees your votes. Everyone sees your notes, with your name.',
     submit: 'Join review',

@@ -20,15 +20,15 @@ export const settingsMessages = {
     localGroup: 'Stays on this phone',
     uploadGroup: 'Leaves only when you choose',
     footnote:
-      'Delete cloud data, in Settings, removes the reviews you shared with their previews, votes and notes. Your projects stay on this phone.',
+      'Delete cloud data, in Settings, removes your shared reviews, their previews, votes and notes, and your cloud AI results. Your projects stay on this phone.',
     originals: {
       title: 'Full-size photos',
-      message: 'Shortroll never uploads your originals, their file names or their locations.',
+      message: 'Shortroll never uploads your originals, their filenames or their locations.',
     },
     decisions: {
-      title: 'Your review and hints',
+      title: 'Your decisions and history',
       message:
-        'Swiping and on-device AI review work without a connection. Reviewers see suggestions only if you turn them on.',
+        'Swiping and on-device AI work without a connection. Reviewers see your shortlist only if you publish it, and AI suggestions only if you turn them on.',
     },
     signIn: {
       title: 'When you sign in',

@@ -101,7 +101,7 @@ export const shareMessages = {
     title: 'Add photos',
     instructions: 'These photos are in your project but not in the review yet.',
     selectAll: 'Select all',
-    selectNone: 'Clear',
+    selectNone: 'Deselect all',
     submit: { one: 'Share %{count} photo', other: 'Share %{count} photos' },
     nothingSelected: 'Select photos to share',
     emptyTitle: 'Every photo is shared',

@@ -58,7 +58,7 @@ export const errorsMessages: Translations['errors'] = {
     closed: 'Esta revisión está cerrada. Pide al anfitrión que la reabra.',
     invitation_not_found:
       'No encontramos esa revisión. Revisa el código o pide un enlace nuevo al anfitrión.',
-    review_full: 'Esta revisión está completa. Pide al anfitrión que te haga sitio.',
+    review_full: 'Esta revisión está llena. Pide al anfitrión que te haga sitio.',
     join_rate_limited:
       'Demasiados códigos incorrectos. Usa el enlace de invitación o inténtalo más tarde.',
     preview_not_jpeg: 'Una vista previa tenía un formato no válido. Inténtalo de nuevo.',
@@ -79,6 +79,6 @@ export const errorsMessages: Translations['errors'] = {
     purchases_unavailable:
       'Ahora no podemos confirmar compras. Si ya pagaste, restaura la compra más tarde.',
     ai_quota_exceeded:
-      'Alcanzaste el límite diario del análisis en la nube. Vuelve mañana o usa el análisis en el dispositivo.',
+      'Alcanzaste el límite diario del análisis en la nube. Vuelve mañana o usa el análisis en el teléfono.',
   },
 };

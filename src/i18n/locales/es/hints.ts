@@ -48,7 +48,7 @@ export const hintsMessages: Translations['hints'] = {
     offline:
       'No tienes conexión. La nube la necesita, pero el análisis en el teléfono sigue funcionando.',
     pausedOffline: 'No tienes conexión. El análisis continuará cuando vuelvas a conectarte.',
-    uploading: 'Mantén Shortroll abierta mientras se suben las vistas previas.',
+    uploading: 'Mantén Shortroll abierto mientras se suben las vistas previas.',
     analyzing: 'Analizando en la nube. Puedes salir de la app y volver más tarde.',
   },
   actions: {
@@ -64,7 +64,7 @@ export const hintsMessages: Translations['hints'] = {
     analyzing: '%{processedCount} de %{totalCount}',
     uploading: 'Subiendo %{processedCount} de %{totalCount}',
     checked: '%{processedCount} de %{totalCount} analizadas',
-    remaining: 'Aprox. %{duration}',
+    remaining: 'Aprox. %{duration} más',
     estimating: 'Calculando el tiempo…',
     stopped: 'Detenido',
     interrupted: 'En pausa',

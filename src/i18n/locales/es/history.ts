@@ -28,7 +28,7 @@ export const historyMessages: Translations['history'] = {
     vote: {
       title: 'Aún no hay votos',
       message: 'Invita a otras personas y verás quién votó qué y cuándo.',
-      action: 'Invitar',
+      action: 'Invitar a personas',
     },
     ai_run: {
       title: 'Aún no hay análisis con IA',

@@ -28,7 +28,7 @@ export const libraryMessages: Translations['library'] = {
   permission: {
     requestTitle: 'Elige entre tus fotos',
     requestMessage:
-      'Shortroll necesita acceso para mostrar tu galería. Nunca cambia, elimina ni sube tus originales.',
+      'Shortroll necesita acceso para mostrar tu fototeca. Nunca cambia, elimina ni sube tus originales.',
     request: 'Continuar',
     deniedTitle: 'Sin acceso a las fotos',
     deniedMessage:
@@ -64,7 +64,7 @@ export const libraryMessages: Translations['library'] = {
   },
   discard: {
     title: '¿Descartar la selección?',
-    message: 'Lo que elegiste aquí no se guardará. Tus fotos siguen en tu galería.',
+    message: 'Lo que elegiste aquí no se guardará. Tus fotos siguen en tu fototeca.',
     confirm: 'Descartar',
     cancel: 'Seguir eligiendo',
   },

@@ -23,7 +23,7 @@ export const notesMessages: Translations['notes'] = {
   empty: {
     title: 'Aún no hay notas',
     message: 'Cuando alguien escriba sobre una foto, su nota aparecerá aquí en segundos.',
-    action: 'Abrir Compartir',
+    action: 'Gestionar la revisión',
     photoMessage: 'Esta foto aún no tiene notas.',
   },
   notShared: {

@@ -32,9 +32,9 @@ export const projectsMessages: Translations['projects'] = {
   renameTitle: 'Cambiar el nombre',
   deletion: {
     title: '¿Eliminar «%{title}»?',
-    localMessage: 'Se perderán tus decisiones en este proyecto. Tus fotos siguen en tu galería.',
+    localMessage: 'Se perderán tus decisiones en este proyecto. Tus fotos siguen en tu fototeca.',
     sharedMessage:
-      'Tus decisiones, el enlace y todas las vistas previas, votos y notas se eliminarán para todos. Tus fotos siguen en tu galería.',
+      'Tus decisiones, el enlace y todas las vistas previas, votos y notas se eliminarán para todos. Tus fotos siguen en tu fototeca.',
     done: 'Proyecto eliminado',
     pendingTitle: {
       one: 'Eliminación pendiente en la nube',

@@ -10,7 +10,7 @@ export const reviewMessages: Translations['review'] = {
       message: 'Ya no está en tu fototeca. Sus votos y notas siguen aquí.',
     },
     inCloud: {
-      title: 'Sigue en iCloud',
+      title: 'Aún en iCloud',
       message: 'Conéctate a internet para descargar esta foto.',
     },
     unreadable: {
@@ -27,7 +27,7 @@ export const reviewMessages: Translations['review'] = {
     },
     downloading: 'Descargando de iCloud…',
     allowAccess: 'Permitir acceso',
-    choosePhotos: 'Elegir fotos',
+    choosePhotos: 'Permitir más fotos',
   },
   pager: {
     label: 'Foto %{position} de %{total}, %{decision}',
@@ -128,7 +128,7 @@ export const reviewMessages: Translations['review'] = {
     selectAll: 'Todas',
     deselectAll: 'Ninguna',
     selectScene: 'Elegir escena',
-    deselectScene: 'Quitar',
+    deselectScene: 'Desmarcar',
     undated: 'Sin fecha',
     clear: 'Quitar decisiones',
     applied: {

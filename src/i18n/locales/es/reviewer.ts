@@ -15,6 +15,7 @@ export const reviewerMessages: Translations['reviewer'] = {
     linkAdded: 'Enlace de invitación añadido',
     removeLink: 'Quitar enlace',
     nameLabel: 'Tu nombre',
+    namePlaceholder: 'Como te conoce el anfitrión',
     nameRequired: 'Escribe tu nombre para que el anfitrión sepa quién vota.',
     privacy: 'Solo el anfitrión ve tus votos. Todos ven tus notas, con tu nombre.',
     submit: 'Unirme a la revisión',

@@ -22,15 +22,15 @@ export const settingsMessages: Translations['settings'] = {
     localGroup: 'Se queda en este teléfono',
     uploadGroup: 'Solo sale cuando tú lo decides',
     footnote:
-      'En Ajustes puedes eliminar tus datos en la nube: las revisiones que compartiste, con sus vistas previas, votos y notas. Tus proyectos se quedan en este teléfono.',
+      'En Ajustes puedes eliminar tus datos en la nube: las revisiones que compartiste, con sus vistas previas, votos y notas, y los resultados del análisis en la nube. Tus proyectos se quedan en este teléfono.',
     originals: {
       title: 'Fotos originales',
       message: 'Shortroll nunca sube tus originales, sus nombres de archivo ni sus ubicaciones.',
     },
     decisions: {
-      title: 'Tu selección y las pistas',
+      title: 'Tus decisiones y tu historial',
       message:
-        'Deslizar y analizar en el dispositivo funciona sin conexión. Los demás solo ven sugerencias si las activas.',
+        'Deslizar y analizar en el teléfono funciona sin conexión. Los demás solo ven tu selección si la publicas, y las sugerencias de IA si las activas.',
     },
     signIn: {
       title: 'Al iniciar sesión',

@@ -48,7 +48,7 @@ export const accountMessages: Translations['account'] = {
       previews: '업로드한 모든 미리보기',
       feedback: '클라우드의 투표와 메모',
       originals: '원본 사진',
-      projects: '프로젝트와 선택 결과',
+      projects: '프로젝트와 결정',
       receivedFeedback: '이미 받은 투표와 메모',
     },
     confirmMessage: '리뷰어는 즉시 접근할 수 없게 되고, 되돌릴 수 없어요.',

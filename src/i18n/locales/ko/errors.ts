@@ -10,7 +10,7 @@ export const errorsMessages: Translations['errors'] = {
   },
   render: {
     title: '문제가 생겼어요',
-    message: '사진과 선택 내용은 안전해요. 다시 시도하거나 Shortroll을 닫았다가 열어 주세요.',
+    message: '사진과 결정은 안전해요. 다시 시도하거나 Shortroll을 닫았다가 열어 주세요.',
   },
   notFound: {
     title: '페이지를 찾을 수 없어요',
@@ -63,7 +63,7 @@ export const errorsMessages: Translations['errors'] = {
       '클라우드 저장 공간이 가득 찼어요. 이전 리뷰를 종료해 공간을 확보해 주세요.',
     note_limit_reached: '이 리뷰에 남길 수 있는 메모 수를 초과했어요.',
     pro_required: 'Shortroll Pro가 필요해요.',
-    invalid_access_code: '유효하지 않은 액세스 코드예요. 확인하고 다시 시도해 주세요.',
+    invalid_access_code: '유효하지 않은 이용 코드예요. 확인하고 다시 시도해 주세요.',
     code_limit_reached:
       '코드 사용 한도에 도달했어요. 이 코드는 더 이상 다른 휴대폰에서 쓸 수 없어요.',
     invalid_receipt: '스토어에서 구매를 확인하지 못했어요. 구매 복원을 시도해 보세요.',
@@ -73,6 +73,6 @@ export const errorsMessages: Translations['errors'] = {
     purchases_unavailable:
       '지금은 구매를 확인할 수 없어요. 결제했다면 나중에 구매를 복원해 주세요.',
     ai_quota_exceeded:
-      '오늘의 클라우드 분석 한도에 도달했어요. 내일 다시 시도하거나 기기 내 분석을 사용해 보세요.',
+      '오늘의 클라우드 분석 한도에 도달했어요. 내일 다시 시도하거나 휴대폰 분석을 사용해 보세요.',
   },
 };

@@ -61,7 +61,7 @@ export const historyMessages: Translations['history'] = {
     none: '투표 없음',
   },
   aiRun: {
-    device: '기기 내 AI 분석',
+    device: '휴대폰 AI 분석',
     cloud: '클라우드 AI 분석',
     blurryCount: { other: '흐림 %{count}장' },
     groupCount: { other: '비슷한 그룹 %{count}개' },

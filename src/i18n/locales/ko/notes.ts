@@ -23,7 +23,7 @@ export const notesMessages: Translations['notes'] = {
   empty: {
     title: '아직 메모가 없어요',
     message: '리뷰어가 사진에 메모를 남기면 몇 초 안에 여기에 나타나요.',
-    action: '공유 열기',
+    action: '공유 관리',
     photoMessage: '이 사진에는 아직 메모가 없어요.',
   },
   notShared: {

@@ -41,7 +41,7 @@ export const proMessages: Translations['pro'] = {
     free: '무료',
     pro: 'Pro',
     review: '함께 고르고 투표하기',
-    deviceHints: '기기 내 힌트',
+    deviceHints: '휴대폰 힌트',
     inBoth: '무료와 Pro에 모두 포함',
     proOnly: 'Pro 전용',
   },

@@ -38,8 +38,8 @@ export const projectsMessages: Translations['projects'] = {
     done: '프로젝트를 삭제했어요',
     pendingTitle: { other: '클라우드 삭제 %{count}건 대기 중' },
     pendingMessage:
-      '이 휴대폰이 Shortroll에 연결될 때까지 참여자가 미리보기를 볼 수 있어요. 계속 시도할게요.',
-    signInMessage: '공유한 계정으로 로그인할 때까지 참여자가 미리보기를 볼 수 있어요.',
+      '이 휴대폰이 Shortroll에 연결될 때까지 리뷰어가 미리보기를 볼 수 있어요. 계속 시도할게요.',
+    signInMessage: '공유한 계정으로 로그인할 때까지 리뷰어가 미리보기를 볼 수 있어요.',
     signIn: '로그인',
   },
   removal: {

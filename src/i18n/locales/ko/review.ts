@@ -27,7 +27,7 @@ export const reviewMessages: Translations['review'] = {
     },
     downloading: 'iCloud에서 내려받는 중…',
     allowAccess: '접근 허용',
-    choosePhotos: '사진 선택',
+    choosePhotos: '사진 더 허용하기',
   },
   pager: {
     label: '사진 %{total}장 중 %{position}번째, %{decision}',

@@ -15,6 +15,7 @@ export const reviewerMessages: Translations['reviewer'] = {
     linkAdded: '초대 링크를 추가했어요',
     removeLink: '링크 지우기',
     nameLabel: '내 이름',
+    namePlaceholder: '호스트가 알아볼 이름',
     nameRequired: '누가 투표했는지 호스트가 알 수 있게 이름을 입력하세요.',
     privacy: '투표는 호스트만 볼 수 있어요. 메모는 이름과 함께 모두에게 보여요.',
     submit: '리뷰 참여',
@@ -41,7 +42,7 @@ export const reviewerMessages: Translations['reviewer'] = {
   closesAt: '%{time} 종료',
   hostHint: '호스트의 힌트',
   hostName: '호스트',
-  noNotes: '아직 메모가 없어요. 작성한 메모는 호스트와 다른 참여자가 읽을 수 있어요.',
+  noNotes: '아직 메모가 없어요. 작성한 메모는 호스트와 다른 리뷰어가 읽을 수 있어요.',
   photoRemoved: '더 이상 공유되지 않아요',
   earlierVote: { keep: '이전 투표: 남기기', skip: '이전 투표: 넘기기' },
   sync: {

@@ -22,15 +22,15 @@ export const settingsMessages: Translations['settings'] = {
     localGroup: '휴대폰에만 저장',
     uploadGroup: '선택할 때만 전송',
     footnote:
-      '설정에서 클라우드 데이터를 삭제하면 공유한 리뷰와 미리보기, 투표, 메모가 지워져요. 프로젝트는 휴대폰에 그대로 남아요.',
+      '설정에서 클라우드 데이터를 삭제하면 공유한 리뷰와 미리보기, 투표, 메모, 클라우드 분석 결과가 지워져요. 프로젝트는 휴대폰에 그대로 남아요.',
     originals: {
       title: '원본 사진',
       message: '원본과 파일 이름, 촬영 위치는 절대 업로드하지 않아요.',
     },
     decisions: {
-      title: '내 선택과 힌트',
+      title: '내 결정과 기록',
       message:
-        '사진 고르기와 기기 내 AI 분석은 인터넷 없이 동작해요. 추천은 직접 켰을 때만 리뷰어에게 보여요.',
+        '사진 고르기와 휴대폰 AI 분석은 인터넷 없이 동작해요. 최종 선택은 공개했을 때만, AI 추천은 직접 켰을 때만 리뷰어에게 보여요.',
     },
     signIn: {
       title: '로그인할 때',
@@ -44,7 +44,7 @@ export const settingsMessages: Translations['settings'] = {
     join: {
       title: '리뷰에 참여할 때',
       message:
-        '입력한 이름, 투표, 메모. 투표는 호스트만 보고, 메모는 리뷰 참여자 모두가 볼 수 있어요.',
+        '입력한 이름, 투표, 메모. 투표는 호스트만 보고, 메모는 리뷰에 참여한 모두가 볼 수 있어요.',
     },
     cloudReview: {
       title: '클라우드 AI 분석을 할 때',
@@ -53,7 +53,7 @@ export const settingsMessages: Translations['settings'] = {
     },
     pro: {
       title: 'Pro를 활성화할 때',
-      message: '스토어 영수증 또는 액세스 코드. Shortroll은 결제 정보를 볼 수 없어요.',
+      message: '스토어 영수증 또는 이용 코드. Shortroll은 결제 정보를 볼 수 없어요.',
     },
   },
   privacyPolicy: '개인정보 처리방침',

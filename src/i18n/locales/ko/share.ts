@@ -2,7 +2,7 @@ import type { Translations } from '../../messageTypes';
 
 export const shareMessages: Translations['share'] = {
   title: '공유',
-  showAi: '리뷰어에게 AI 제안 표시',
+  showAi: '리뷰어에게 AI 추천 표시',
   setup: {
     photosTitle: '공유할 사진',
     scopes: { all: '모든 사진', notSkipped: '넘긴 사진 제외', kept: '남긴 사진만' },
@@ -76,10 +76,10 @@ export const shareMessages: Translations['share'] = {
     finished: '완료 · %{photoCount}장 중 %{voteCount}장',
     sheetTitle: '리뷰어',
     showAll: '%{reviewerCount}명 모두 보기',
-    remove: '리뷰에서 내보내기',
+    remove: '리뷰에서 제외',
     removeMessage:
-      '내보내면 그 사람의 투표와 메모가 영구 삭제돼요. 다시 들어오지 못하게 하려면 코드와 링크도 새로 만드세요.',
-    removed: '리뷰어를 내보냈어요',
+      '제외하면 그 사람의 투표와 메모가 영구 삭제돼요. 다시 들어오지 못하게 하려면 코드와 링크도 새로 만드세요.',
+    removed: '리뷰어를 제외했어요',
   },
   manage: {
     title: '관리',
