@@ -11,7 +11,10 @@ export async function findExportAlbumId(
   return row?.albumId ?? null;
 }
 
-/** Also deletes the photo rows of the project's previous album. */
+/**
+ * Also deletes the photo rows of the project's previous album, and another project's row with
+ * `albumId`: Android gives a new album the id of a deleted one that had the same title.
+ */
 export async function replaceExportAlbum(
   transaction: SqlTransaction,
   projectId: string,

@@ -1,7 +1,7 @@
 export const EXPORT_TABLES = `
 CREATE TABLE export_albums (
   project_id TEXT PRIMARY KEY REFERENCES projects (id) ON DELETE CASCADE,
-  album_id TEXT NOT NULL
+  album_id TEXT NOT NULL UNIQUE
 ) STRICT;
 
 CREATE TABLE export_album_photos (

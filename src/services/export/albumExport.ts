@@ -30,11 +30,19 @@ interface TargetAlbum {
   title: string;
 }
 
+/** A directory name is truncated, so a longer title could lose the counter that makes it unique. */
+const MAX_NUMBERED_TITLE_CODE_POINTS = 50;
+
 /** Android would add the photos to any existing album that has the same directory name. */
 function findUnusedTitle(title: string, albums: readonly LibraryAlbum[]): string {
   const getDirectoryName = (text: string): string => sanitizeStem(text).toUpperCase();
   const usedNames = new Set(albums.map((album) => getDirectoryName(album.title)));
-  return findUnusedName(title, (candidate) => usedNames.has(getDirectoryName(candidate)));
+  const isTaken = (candidate: string): boolean => usedNames.has(getDirectoryName(candidate));
+  if (!isTaken(title)) {
+    return title;
+  }
+  const shortenedTitle = [...title].slice(0, MAX_NUMBERED_TITLE_CODE_POINTS).join('').trimEnd();
+  return findUnusedName(shortenedTitle, isTaken);
 }
 
 /** Returns the album of the project's previous export, unless the user has deleted it. */

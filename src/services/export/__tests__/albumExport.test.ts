@@ -1,4 +1,5 @@
 import type { FakePhotoLibrary } from '@test/fakes/fakePhotoLibrary';
+import { createTestProject } from '@test/support/testProject';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createExportFixture, listOmissions } from './exportFixture';
@@ -24,8 +25,8 @@ function enableAssetCopying(library: FakePhotoLibrary) {
 }
 
 describe.each(['references', 'copies'])('album export with albums of %s', (albumKind) => {
-  async function createAlbumFixture(filenames?: string[]) {
-    const fixture = await createExportFixture({ filenames });
+  async function createAlbumFixture(filenames?: string[], title?: string) {
+    const fixture = await createExportFixture({ filenames, title });
     const library = fixture.platform.photoLibrary;
     if (albumKind === 'copies') {
       enableAssetCopying(library);
@@ -113,6 +114,34 @@ describe.each(['references', 'copies'])('album export with albums of %s', (album
     fixture.library.albums = [{ id: 'own', title: 'lakeside WEDDING', assetIds: [] }];
 
     expect(await fixture.runExport('album')).toMatchObject({ albumTitle: 'Lakeside wedding (2)' });
+  });
+
+  it('shortens a taken title that leaves no room for a counter', async () => {
+    const fixture = await createAlbumFixture(['a.jpg'], '🎉'.repeat(60));
+    fixture.library.albums = [
+      { id: 'first', title: '🎉'.repeat(60), assetIds: [] },
+      { id: 'second', title: '🎉'.repeat(50), assetIds: [] },
+    ];
+
+    const result = await fixture.runExport('album');
+
+    expect(result).toMatchObject({ albumTitle: `${'🎉'.repeat(50)} (2)` });
+  });
+
+  it('does not add to another project’s album that has the id of the deleted one', async () => {
+    const { core, exporter, library, runExport } = await createAlbumFixture();
+    await runExport('album');
+    library.albums = [];
+    const assets = library.assets.slice(0, 1);
+    const { store, photoIds } = await createTestProject(core, {
+      title: 'Lakeside wedding',
+      assets,
+    });
+    await core.decisions.applyDecisions(store, [{ photoId: photoIds[0], decision: 'keep' }]);
+    const { signal } = new AbortController();
+    await exporter.exportKeptPhotos(store, { format: 'album', signal, onProgress() {} });
+
+    expect(await runExport('album')).toMatchObject({ albumTitle: 'Lakeside wedding (2)' });
   });
 
   it('omits a missing first photo', async () => {
