@@ -12,13 +12,19 @@ it.each([
   'My code:\n\nK7M4-QX2B-9TRW-5HNC\n\nPaste this text into your copy.',
   'Use K7M4–QX2B–9TRW–5HNC.',
   '코드는K7M4-QX2B-9TRW-5HNC예요',
+  '_K7M4-QX2B-9TRW-5HNC_',
+  'The code is "K7M4QX2B9TRW5HNC".',
+  '코드: Ｋ７Ｍ４－ＱＸ２Ｂ－９ＴＲＷ－５ＨＮＣ',
 ])('finds the code in %j', (text) => {
   expect(parseAccessCode(text)).toBe('K7M4QX2B9TRW5HNC');
 });
 
-it.each(['', 'K7M4QX', 'K7M4-QX2B-9TRW-5HNCX', 'This text only uses four-letter words'])(
-  'finds no code in %j',
-  (text) => {
-    expect(parseAccessCode(text)).toBeNull();
-  },
-);
+it.each([
+  '',
+  'K7M4QX',
+  'K7M4-QX2B-9TRW-5HNCX',
+  'This text only uses four-letter words',
+  'A misunderstanding',
+])('finds no code in %j', (text) => {
+  expect(parseAccessCode(text)).toBeNull();
+});
