@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '@/api/apiError';
+import { ApiError, hasErrorCode } from '@/api/apiError';
 import { createEntitlementApi } from '@/api/entitlementApi';
 
 import type { CoreServices } from '../core/coreServices';
@@ -34,6 +34,10 @@ export async function createProService(
   const accountPurchase = createAccountPurchase(context);
   const { completeUnfinishedPurchase, ...checkout } = createCheckout(context, accountPurchase);
 
+  function isPro(): boolean {
+    return cache.store.getState().entitlement !== null;
+  }
+
   async function syncEntitlement(): Promise<void> {
     await redemption.refreshRedemption();
     if (session.store.getState().account) {
@@ -49,12 +53,20 @@ export async function createProService(
     redeemCode: redemption.redeemCode,
 
     async runWithToken(request) {
-      if (cache.store.getState().entitlement === null) {
+      if (!isPro()) {
         throw new ApiError('pro_required', 403, 'The phone has no entitlement');
       }
-      return cache.hasRedemption()
-        ? redemption.runWithToken(request)
-        : accountPurchase.runWithToken(request);
+      if (cache.hasRedemption()) {
+        try {
+          return await redemption.runWithToken(request);
+        } catch (error) {
+          const isOnlyPurchaseLeft = hasErrorCode(error, 'pro_required') && isPro();
+          if (!isOnlyPurchaseLeft) {
+            throw error;
+          }
+        }
+      }
+      return accountPurchase.runWithToken(request);
     },
   };
 }

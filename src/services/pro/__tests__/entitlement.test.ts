@@ -79,6 +79,15 @@ describe('a purchase', () => {
     expect(getEntitlement()).toBeNull();
   });
 
+  it('authorises a request after the refund of a code that the phone also redeemed', async () => {
+    const { pro, sendProRequest } = await launchPurchaserPhone(server);
+    const otherCode = await server.issueAccessCode();
+    await pro.redeemCode(otherCode);
+    await server.refundEntitlement(otherCode);
+
+    expect(await sendProRequest()).toMatchObject({ source: 'purchase' });
+  });
+
   it("counts another phone's redemption after a refresh", async () => {
     const { pro, accessCode, getEntitlement } = await launchPurchaserPhone(server);
     await (await launchPhone(server)).pro.redeemCode(accessCode);
