@@ -5,7 +5,8 @@ import { roundNumberSchema } from './primitives';
 
 /**
  * Body of `POST /shares/:shareId/rounds` (host), which returns the `HostShare`. `roundNumber` is
- * the share's current round plus one, so a retry starts no further round.
+ * the share's current round plus one, so a retry starts no further round. A new round unpublishes
+ * the shortlist.
  * Errors: `conflict` (not active, or another `roundNumber`), `not_found` (a photo is not shared).
  */
 export const startRoundRequestSchema = z.object({

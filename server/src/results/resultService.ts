@@ -45,7 +45,8 @@ export function createResultService(dependencies: ServerDependencies): ResultSer
           throw new HttpError('conflict', message);
         }
         await assertPhotosShared(transaction, share, photoIds);
-        return { roundNumber, roundPhotoIds: [...new Set(photoIds)] };
+        // A reviewer's app opens on a published shortlist, which would hide the round.
+        return { roundNumber, roundPhotoIds: [...new Set(photoIds)], shortlistPhotoIds: null };
       }),
 
     publishShortlist: (host, photoIds) =>

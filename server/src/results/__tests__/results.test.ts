@@ -105,6 +105,15 @@ describe('the shortlist', () => {
     expect((await reviewer.getState(version)).share?.shortlistPhotoIds).toBeNull();
   });
 
+  it('is unpublished by a new round', async () => {
+    const { sendRequest, photoIds } = await createTestShare(server);
+    await sendRequest('PUT', '/shortlist', { photoIds });
+
+    const response = await sendRequest('POST', '/rounds', { roundNumber: 2, photoIds });
+
+    expect(response.body.shortlistPhotoIds).toBeNull();
+  });
+
   it('refuses a photo that is not shared', async () => {
     const share = await createTestShare(server);
 
