@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LockedFeature } from '@/components/pro/LockedFeature';
+import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { Button, EmptyState, LoadStateView, Screen, TopBar } from '@/components/ui';
 import { useRunDetails } from '@/hooks/history/useRunDetails';
 import { useIsPro } from '@/hooks/pro/useIsPro';
@@ -39,7 +40,7 @@ export function RunScreen(): ReactNode {
       header={<TopBar title={title} subtitle={projectTitle} />}
     >
       {isPro ? (
-        <LoadStateView state={detailsState}>
+        <LoadStateView state={detailsState} skeleton={<GridSkeleton />}>
           {(details) => (details ? <RunPhotoGrid {...details} /> : <RunNotFound />)}
         </LoadStateView>
       ) : (

@@ -1,31 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/ui';
+import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { useTranslation } from '@/i18n';
-import { SPACING } from '@/theme';
-
-const TILE_COUNT = 15;
 
 export function LibrarySkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      <Skeleton width={160} height={16} style={styles.header} />
-      <View style={styles.grid}>
-        {Array.from({ length: TILE_COUNT }, (_, index) => (
-          <View key={index} style={styles.tile}>
-            <Skeleton height="100%" radius={0} />
-          </View>
-        ))}
-      </View>
+      <GridSkeleton />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  skeleton: { flex: 1, overflow: 'hidden' },
-  header: { marginHorizontal: SPACING.lg, marginVertical: 14 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { width: '33.33%', aspectRatio: 1, padding: 1 },
-});
+const styles = StyleSheet.create({ skeleton: { flex: 1, overflow: 'hidden' } });

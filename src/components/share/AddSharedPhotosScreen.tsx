@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AssetImage } from '@/components/photo/AssetImage';
+import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { Button, EmptyState, LoadStateView, Screen, TopBar } from '@/components/ui';
 import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
@@ -90,7 +91,7 @@ export function AddSharedPhotosScreen(): ReactNode {
         )
       }
     >
-      <LoadStateView state={loadState}>
+      <LoadStateView state={loadState} skeleton={<GridSkeleton />}>
         {() =>
           hasPhotos ? (
             <CaptionedGrid

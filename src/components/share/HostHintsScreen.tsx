@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 
 import { AssetImage } from '@/components/photo/AssetImage';
+import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { Badge, LoadStateView, Screen, TopBar } from '@/components/ui';
 import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
@@ -47,7 +48,7 @@ export function HostHintsScreen(): ReactNode {
 
   return (
     <Screen header={<TopBar title={t('share.hints.title')} />}>
-      <LoadStateView state={overviewState}>
+      <LoadStateView state={overviewState} skeleton={<GridSkeleton />}>
         {(overview) => (
           <CaptionedGrid
             caption={t('share.hints.instructions')}

@@ -29,7 +29,7 @@ export function ShareSetupView({ warning, onBack }: ShareSetupViewProps): ReactN
   return (
     <Screen
       isScrollable
-      header={<TopBar title={t('share.title')} subtitle={project.title} onBack={onBack} />}
+      header={<TopBar title={t('share.title')} onBack={onBack} />}
       footer={
         <CreateLinkFooter projectId={project.id} options={{ photoIds, expiryDays, showAi }} />
       }
