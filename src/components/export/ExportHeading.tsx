@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AssetImage } from '@/components/photo/AssetImage';
 import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
+import { ProjectThumbnailImage } from '@/components/photo/ProjectThumbnailImage';
 import { Text, type IconName } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePhoto } from '@/hooks/useProjectStore';
 import { SPACING } from '@/theme';
 
-function FanImage({ photoId }: { photoId: string }): ReactNode {
-  return <AssetImage assetId={usePhoto(photoId).assetId} size="thumbnail" />;
-}
-
 export function ExportPhotoFan(props: { photoIds: readonly string[]; icon: IconName }): ReactNode {
-  return <PhotoCardFan {...props} renderImage={(photoId) => <FanImage photoId={photoId} />} />;
+  return (
+    <PhotoCardFan
+      {...props}
+      renderImage={(photoId) => <ProjectThumbnailImage photoId={photoId} />}
+    />
+  );
 }
 
 export function ExportHeading({ title, message }: { title: string; message: string }): ReactNode {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CardFanArt, Text } from '@/components/ui';
+import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
+import { Text } from '@/components/ui';
 import type { Decision } from '@/database/photoRepository';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -9,6 +10,7 @@ import { useTranslation } from '@/i18n';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 const MIN_HEIGHT_FOR_ART = 440;
+const CARD_HEIGHT_FRACTION = 0.31;
 const COUNT_TILES = [
   { decision: 'keep', labelKey: 'review.filters.kept' },
   { decision: 'skip', labelKey: 'review.filters.skipped' },
@@ -20,6 +22,8 @@ interface PagerSummaryProps {
   /** The title when no photo is undecided. */
   completeTitle: string;
   message?: string;
+  keptPhotoIds: readonly string[];
+  renderThumbnail: (photoId: string) => ReactNode;
   /** The buttons. */
   children: ReactNode;
 }
@@ -29,6 +33,8 @@ export function PagerSummary({
   counts,
   completeTitle,
   message,
+  keptPhotoIds,
+  renderThumbnail,
   children,
 }: PagerSummaryProps): ReactNode {
   const styles = useStyles();
@@ -45,7 +51,12 @@ export function PagerSummary({
       contentContainerStyle={styles.summary}
     >
       {height >= MIN_HEIGHT_FOR_ART && (
-        <CardFanArt icon={isComplete ? 'heart' : 'flag'} hasCheckmark={isComplete} width={190} />
+        <PhotoCardFan
+          photoIds={keptPhotoIds}
+          icon={isComplete ? 'heart' : 'flag'}
+          cardHeight={height * CARD_HEIGHT_FRACTION}
+          renderImage={renderThumbnail}
+        />
       )}
       <View>
         <Text role="heading" variant="heading" align="center">

@@ -17,14 +17,22 @@ const CARD_SLOTS = [
 interface PhotoCardFanProps {
   photoIds: readonly string[];
   icon: IconName;
+  /** Defaults to a fraction of the window's height. */
+  cardHeight?: number;
   /** Returns an image that fills its parent. */
   renderImage: (photoId: string) => ReactNode;
 }
 
 /** Decoration: the first three of `photoIds` as a fan of cards. */
-export function PhotoCardFan({ photoIds, icon, renderImage }: PhotoCardFanProps): ReactNode {
+export function PhotoCardFan({
+  photoIds,
+  icon,
+  cardHeight,
+  renderImage,
+}: PhotoCardFanProps): ReactNode {
   const styles = useStyles();
-  const height = useWindowDimensions().height * CARD_HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const height = cardHeight ?? windowHeight * CARD_HEIGHT_FRACTION;
   const width = height * CARD_ASPECT_RATIO;
 
   if (photoIds.length === 0) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AssetImage } from '@/components/photo/AssetImage';
 import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
+import { ProjectThumbnailImage } from '@/components/photo/ProjectThumbnailImage';
 import { Screen, Text, TopBar, type IconName } from '@/components/ui';
 import { useReturnToResults } from '@/hooks/results/useReturnToResults';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePhoto, useProjectPhotos } from '@/hooks/useProjectStore';
+import { useProjectPhotos } from '@/hooks/useProjectStore';
 import { computeTally } from '@/services/results/classification';
 import { rankPhotos } from '@/services/results/resultSections';
 import { SPACING } from '@/theme';
@@ -17,10 +17,6 @@ interface ShortlistSuccessViewProps {
   message: string;
   /** The footer's buttons. */
   children: ReactNode;
-}
-
-function CardImage({ photoId }: { photoId: string }): ReactNode {
-  return <AssetImage assetId={usePhoto(photoId).assetId} size="thumbnail" />;
 }
 
 /** A whole screen that shows the three kept photos with the highest tallies above a message. */
@@ -44,7 +40,7 @@ export function ShortlistSuccessView({
       <PhotoCardFan
         photoIds={rankPhotos(keptPhotos, computeTally)}
         icon={icon}
-        renderImage={(photoId) => <CardImage photoId={photoId} />}
+        renderImage={(photoId) => <ProjectThumbnailImage photoId={photoId} />}
       />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">

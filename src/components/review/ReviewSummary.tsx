@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { PagerSummary } from '@/components/pager/PagerSummary';
+import { ProjectThumbnailImage } from '@/components/photo/ProjectThumbnailImage';
 import { Button } from '@/components/ui';
 import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { useReviewSession } from '@/hooks/review/useReviewSession';
-import { useProjectState } from '@/hooks/useProjectStore';
+import { useProjectPhotos, useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation, type Translate } from '@/i18n';
 
 function describeTarget(t: Translate, keptCount: number, targetCount: number): string {
@@ -44,12 +45,15 @@ export function ReviewSummary(): ReactNode {
   const { t } = useTranslation();
   const { kept, skipped, undecided } = useProjectState((state) => state.filterCounts);
   const targetCount = useProjectState((state) => state.project.targetCount);
+  const keptPhotos = useProjectPhotos().filter(({ decision }) => decision === 'keep');
 
   return (
     <PagerSummary
       counts={{ keep: kept, skip: skipped, undecided }}
       completeTitle={t('review.summary.completeTitle')}
       message={targetCount === null ? undefined : describeTarget(t, kept, targetCount)}
+      keptPhotoIds={keptPhotos.map(({ id }) => id)}
+      renderThumbnail={(photoId) => <ProjectThumbnailImage photoId={photoId} />}
     >
       <NextSteps undecidedCount={undecided} />
     </PagerSummary>

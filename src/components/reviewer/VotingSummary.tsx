@@ -5,12 +5,14 @@ import { Button } from '@/components/ui';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useFinishAction } from '@/hooks/reviewer/useVoteActions';
 import { useTranslation } from '@/i18n';
-import { countOwnDecisions, findUnvotedPhotoId } from '@/store/reviewerStore';
+import { countOwnDecisions, findUnvotedPhotoId, isKeptByReviewer } from '@/store/reviewerStore';
+
+import { ThumbnailImage } from './PreviewImage';
 
 /** Follows the last photo of the listed round. */
 export function VotingSummary(): ReactNode {
   const { t } = useTranslation();
-  const { showPhoto } = useReviewerSession();
+  const { shareId, showPhoto } = useReviewerSession();
   const { runAction: finishRound } = useFinishAction();
   const unvotedPhotoId = useReviewerState((state) => findUnvotedPhotoId(state, state.photoIds));
   const counts = useReviewerState((state) => ({
@@ -18,9 +20,17 @@ export function VotingSummary(): ReactNode {
     skip: countOwnDecisions(state, 'skip'),
     undecided: countOwnDecisions(state, 'undecided'),
   }));
+  const keptPhotoIds = useReviewerState((state) =>
+    state.photoIds.filter((photoId) => isKeptByReviewer(state, photoId)),
+  );
 
   return (
-    <PagerSummary counts={counts} completeTitle={t('reviewer.summary.completeTitle')}>
+    <PagerSummary
+      counts={counts}
+      completeTitle={t('reviewer.summary.completeTitle')}
+      keptPhotoIds={keptPhotoIds}
+      renderThumbnail={(photoId) => <ThumbnailImage shareId={shareId} photoId={photoId} />}
+    >
       <Button label={t('reviewer.actions.finishAndTell')} onPress={finishRound} />
       {unvotedPhotoId !== null && (
         <Button
