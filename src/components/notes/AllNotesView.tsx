@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/share/SyncNotice';
 import { Button, EmptyState, Screen, TopBar } from '@/components/ui';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
 import type { Share } from '@/database/shareRepository';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useShareRefresh } from '@/hooks/share/useShareRefresh';
 import { useProjectState } from '@/hooks/useProjectStore';
-import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -30,16 +30,19 @@ export function AllNotesView({
   onDeleteNote,
 }: AllNotesViewProps): ReactNode {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const insets = useSafeAreaInsets();
   const router = useRouter();
   const project = useProjectState((state) => state.project);
-  const refresh = useAsyncAction(() => sharing.refreshShare(project.id));
+  const refresh = useShareRefresh();
   const noteCount = threads.reduce((count, thread) => count + thread.notes.length, 0);
   const subtitle = noteCount > 0 ? t('notes.noteCount', { count: noteCount }) : project.title;
   const emptyKey = share?.wasActivated ? 'notes.empty' : 'notes.notShared';
 
   return (
-    <Screen header={<TopBar title={t('notes.title')} subtitle={subtitle} />}>
+    <Screen
+      isEdgeToEdge={threads.length > 0}
+      header={<TopBar title={t('notes.title')} subtitle={subtitle} />}
+    >
       <SyncNotice share={share} offlineMessage={t('notes.offline')} style={styles.notice} />
       {threads.length === 0 ? (
         <EmptyState
@@ -66,7 +69,7 @@ export function AllNotesView({
           refreshControl={
             <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
           }
-          contentContainerStyle={styles.list}
+          contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom }}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -24,7 +25,7 @@ export function NoteRow({
   const { t, formatRelativeTime } = useTranslation();
 
   return (
-    <View style={styles.row}>
+    <Animated.View entering={FadeIn} style={styles.row}>
       <Avatar name={authorName} size={32} />
       <View style={styles.texts}>
         <View style={styles.byline}>
@@ -55,7 +56,7 @@ export function NoteRow({
           <Icon name="trash-outline" size={18} color="textSecondary" />
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 

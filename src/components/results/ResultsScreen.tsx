@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice, Screen, TopBar } from '@/components/ui';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
-import { useResultsRefresh } from '@/hooks/results/useResultsRefresh';
+import { useShareRefresh } from '@/hooks/share/useShareRefresh';
 import { useShareAccess } from '@/hooks/results/useShareAccess';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
@@ -34,7 +34,7 @@ function RoundNotice({ overview }: { overview: ResultsOverview }): ReactNode {
 
 function ResultsView({ overview }: { overview: ResultsOverview }): ReactNode {
   const { t } = useTranslation();
-  const refresh = useResultsRefresh();
+  const refresh = useShareRefresh();
   const { votingStatus } = useShareAccess(overview);
   const isOpen = votingStatus === 'open';
   const hasVotes = useProjectState((state) =>

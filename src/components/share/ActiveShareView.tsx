@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button, Dialog, Screen, TopBar } from '@/components/ui';
+import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import type { Share } from '@/database/shareRepository';
 import { useInvitation } from '@/hooks/share/useInvitation';
 import { useShareAction } from '@/hooks/share/useShareAction';
+import { useShareRefresh } from '@/hooks/share/useShareRefresh';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
@@ -26,6 +28,7 @@ export function ActiveShareView({ share, overview }: ActiveShareViewProps): Reac
   const { sharing } = useServices();
   const isOnline = useIsOnline();
   const { sendInvitation } = useInvitation(share);
+  const refresh = useShareRefresh();
   const revocation = useShareAction(() => sharing.revokeShare(share.projectId));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -38,6 +41,9 @@ export function ActiveShareView({ share, overview }: ActiveShareViewProps): Reac
     <Screen
       isScrollable
       header={<TopBar title={t('share.title')} />}
+      refreshControl={
+        <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
+      }
       footer={
         <>
           <Button icon="share-outline" label={t('share.active.invite')} onPress={sendInvitation} />

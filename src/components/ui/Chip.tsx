@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSelectionHaptic } from '@/hooks/useSelectionHaptic';
 import { useTranslation } from '@/i18n';
 import { createThemedStyles, RADII, SIZES } from '@/theme';
 
@@ -30,6 +31,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const { formatNumber } = useTranslation();
+  const handlePress = useSelectionHaptic(onPress);
   const color = isSelected ? 'background' : 'text';
 
   return (
@@ -37,7 +39,7 @@ export function Chip({
       role={role}
       aria-label={count === undefined ? label : `${label} ${formatNumber(count)}`}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>

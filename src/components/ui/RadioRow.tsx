@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useSelectionHaptic } from '@/hooks/useSelectionHaptic';
+
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
@@ -11,11 +13,20 @@ interface RadioRowProps extends Pick<
   onPress: () => void;
 }
 
-export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactNode {
+export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps): ReactNode {
+  const handlePress = useSelectionHaptic(onPress);
   const indicator = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="accentText" />
   ) : (
     <Icon name="ellipse-outline" size={24} color="textSecondary" />
   );
-  return <Row role="radio" aria-checked={isSelected} trailing={indicator} {...rowProps} />;
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      trailing={indicator}
+      onPress={handlePress}
+      {...rowProps}
+    />
+  );
 }

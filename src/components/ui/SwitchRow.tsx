@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useSelectionHaptic } from '@/hooks/useSelectionHaptic';
 import { createThemedStyles, RADII } from '@/theme';
 
 import { Row, type RowProps } from './Row';
@@ -18,6 +19,7 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon'
 /** The whole row is the switch, so it is one touch target and one screen-reader element. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const handlePress = useSelectionHaptic(() => onChange(!isOn));
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
@@ -26,7 +28,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
     <Row
       role="switch"
       aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
+      onPress={handlePress}
       trailing={
         <View style={[styles.track, isOn && styles.activeTrack]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />

@@ -4,6 +4,7 @@ import { createTestServices, renderApp } from '@test/support/renderApp';
 import { createTestProject } from '@test/support/testProject';
 import { createTestSession, createTestShare } from '@test/support/testShare';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 async function renderShareScreen(share?: Partial<HostShare>) {
   const services = await createTestServices();
@@ -132,4 +133,16 @@ it('offers to resume an upload that is not running', async () => {
   await renderShareScreen({ status: 'uploading' });
 
   expect(await screen.findByRole('button', { name: 'Resume upload' })).toBeEnabled();
+});
+
+describe('pull to refresh', () => {
+  it('polls an active share', async () => {
+    const { services, projectId } = await renderShareScreen({ status: 'active' });
+    const refreshShare = jest.spyOn(services.sharing, 'refreshShare').mockResolvedValue();
+    await screen.findByRole('button', { name: 'Invite people' });
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    expect(refreshShare).toHaveBeenCalledWith(projectId);
+  });
 });

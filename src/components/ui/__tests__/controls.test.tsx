@@ -61,6 +61,17 @@ describe('SwitchRow', () => {
 
     expect(onChange).toHaveBeenCalledWith(true);
   });
+
+  it('plays the selection haptic when pressed', async () => {
+    const { platform } = await renderComponent(
+      <SwitchRow label="Suggestions" isOn={false} onChange={jest.fn()} />,
+    );
+    const playEffect = jest.spyOn(platform.haptics, 'playEffect');
+
+    fireEvent.press(screen.getByRole('switch'));
+
+    expect(playEffect).toHaveBeenCalledWith('selection');
+  });
 });
 
 describe('ProgressBar', () => {

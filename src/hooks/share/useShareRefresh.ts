@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
 /** Returns the pull-to-refresh action. The project's layout does the periodic polling. */
-export function useResultsRefresh(): AsyncAction {
+export function useShareRefresh(): AsyncAction {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const projectId = useProjectState((state) => state.project.id);
