@@ -27,6 +27,7 @@ function LeaveDialog(): ReactNode {
     <Dialog
       isOpen={guard.isConfirming}
       isDestructive
+      icon="stop-circle-outline"
       title={t('export.leave.title')}
       message={t('export.leave.message')}
       confirmLabel={t('export.leave.confirm')}

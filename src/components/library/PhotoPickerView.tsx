@@ -66,6 +66,7 @@ export function PhotoPickerView({
       <LibraryContent picker={picker} isLimited={isLimited} />
       <Dialog
         isOpen={discardGuard.isConfirming}
+        icon="images-outline"
         title={t('library.discard.title')}
         message={t('library.discard.message')}
         confirmLabel={t('library.discard.confirm')}

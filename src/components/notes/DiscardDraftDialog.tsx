@@ -14,6 +14,7 @@ export function DiscardDraftDialog(dialogProps: DiscardDraftDialogProps): ReactN
   return (
     <Dialog
       isDestructive
+      icon="trash-outline"
       title={t('notes.discard.title')}
       message={t('notes.discard.message')}
       confirmLabel={t('notes.discard.confirm')}

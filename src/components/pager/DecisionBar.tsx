@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -21,11 +22,12 @@ export const DecisionBar = memo(function DecisionBar({
   onUndo,
 }: DecisionBarProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.bar}>
       <Button
         label={t('common.skip')}
-        icon="close"
+        icon={isNarrow ? undefined : 'close'}
         variant="secondary"
         isDisabled={!canDecide}
         onPress={() => onDecide('skip')}
@@ -40,7 +42,7 @@ export const DecisionBar = memo(function DecisionBar({
       />
       <Button
         label={t('common.keep')}
-        icon="checkmark"
+        icon={isNarrow ? undefined : 'checkmark'}
         variant="keep"
         isDisabled={!canDecide}
         onPress={() => onDecide('keep')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconCircle, Text } from '@/components/ui';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
 import { createThemedStyles, SPACING } from '@/theme';
 
@@ -9,17 +10,23 @@ import { createThemedStyles, SPACING } from '@/theme';
 export function SwipeTutorial({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const iconSize = useIsCompactWindow() ? 28 : 44;
   return (
     <View style={styles.overlay}>
       <View style={styles.directions}>
         <View style={styles.direction}>
-          <IconCircle icon="arrow-back" color="onLightOverlay" background="lightOverlay" />
+          <IconCircle
+            icon="arrow-back"
+            size={iconSize}
+            color="onLightOverlay"
+            background="lightOverlay"
+          />
           <Text variant="label" color="onDarkOverlay" align="center">
             {t('review.tutorial.skip')}
           </Text>
         </View>
         <View style={styles.direction}>
-          <IconCircle icon="arrow-forward" color="onKeep" background="keep" />
+          <IconCircle icon="arrow-forward" size={iconSize} color="onKeep" background="keep" />
           <Text variant="label" color="onDarkOverlay" align="center">
             {t('review.tutorial.keep')}
           </Text>

@@ -43,6 +43,7 @@ function DraftView({ reviewerCount, ...previewProps }: DraftViewProps): ReactNod
       <Dialog
         isOpen={guard.isConfirming}
         isDestructive
+        icon="trash-outline"
         title={t('results.draft.discard.title')}
         message={t('results.draft.discard.message')}
         confirmLabel={t('results.draft.discard.confirm')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Icon, Text } from '@/components/ui';
+import { Badge, Button, IconCircle, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
@@ -27,7 +27,7 @@ export function PreviewFailure({ hasThumbnail, onRetry }: PreviewFailureProps): 
   }
   return (
     <View style={styles.message}>
-      <Icon name="cloud-offline-outline" size={32} color="textSecondary" />
+      <IconCircle icon="cloud-offline-outline" size={48} color="textSecondary" />
       <Text variant="label" align="center">
         {t(isOnline ? 'reviewer.image.failed' : 'reviewer.image.offlineTitle')}
       </Text>

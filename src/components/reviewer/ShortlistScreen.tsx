@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, IconCircle, Screen, Text, TopBar, Touchable } from '@/components/ui';
+import { Button, EmptyState, IconCircle, Screen, Text, TopBar, Touchable } from '@/components/ui';
 import type { JoinedPhoto } from '@/database/joinedPhotoRepository';
 import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslation } from '@/i18n';
 import { isKeptByReviewer, listShortlistPhotos } from '@/store/reviewerStore';
 import { createThemedStyles, ForcedDarkTheme, RADII, SPACING } from '@/theme';
@@ -73,12 +74,15 @@ function ShortlistHeading({ photos }: { photos: readonly JoinedPhoto[] }): React
 /** Shown when the host unpublishes the shortlist while it is open. */
 export function EmptyShortlist(): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   return (
     <EmptyState
       icon="heart"
       title={t('reviewer.shortlist.emptyTitle')}
       message={t('reviewer.shortlist.emptyMessage')}
-    />
+    >
+      <Button label={t('common.done')} variant="secondary" onPress={goBack} />
+    </EmptyState>
   );
 }
 

@@ -58,7 +58,9 @@ export function ClosedShareView({ share, overview, status }: ClosedShareViewProp
         </>
       }
     >
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('account.offline')} />}
+      {!isOnline && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('account.offline')} />
+      )}
       <CoverCard
         badge={
           <Badge

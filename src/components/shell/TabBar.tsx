@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { useTabBarOffset } from '@/hooks/useTabBarLayout';
 import { useTranslation } from '@/i18n';
@@ -15,9 +16,6 @@ const TABS = [
   { routeName: 'settings', icon: 'settings', labelKey: 'common.tabs.settings' },
 ] as const;
 
-/** In a narrower window, or with large text, the active tab has room only for its label. */
-const MIN_WIDTH_FOR_ACTIVE_ICON = 360;
-
 interface TabItemProps {
   tab: (typeof TABS)[number];
   isActive: boolean;
@@ -27,7 +25,7 @@ interface TabItemProps {
 function TabItem({ tab, isActive, onPress }: TabItemProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Touchable
@@ -39,9 +37,7 @@ function TabItem({ tab, isActive, onPress }: TabItemProps): ReactNode {
     >
       {isActive ? (
         <>
-          {width / fontScale >= MIN_WIDTH_FOR_ACTIVE_ICON && (
-            <Icon name={tab.icon} size={20} color="onAccent" />
-          )}
+          {!isNarrow && <Icon name={tab.icon} size={20} color="onAccent" />}
           <Text
             weight="semibold"
             color="onAccent"

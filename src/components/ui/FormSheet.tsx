@@ -34,6 +34,7 @@ export function FormSheet({ hasChanges, onClose, ...sheetProps }: FormSheetProps
       <Dialog
         isOpen={isConfirming}
         isDestructive
+        icon="trash-outline"
         title={t('common.discardChanges.title')}
         message={t('common.discardChanges.message')}
         confirmLabel={t('common.discardChanges.confirm')}

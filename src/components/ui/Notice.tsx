@@ -35,6 +35,8 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  // Accent text on its fill would be mistaken for the danger tone.
+  const textColor = tone === 'accent' ? 'text' : foreground;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : null);
 
@@ -46,11 +48,11 @@ export function Notice({
       <Icon name={icon} size={19} color={foreground} />
       <View style={styles.texts}>
         {title !== undefined && (
-          <Text variant="small" weight="semibold" color={foreground}>
+          <Text variant="small" weight="semibold" color={textColor}>
             {title}
           </Text>
         )}
-        <Text variant="small" color={foreground}>
+        <Text variant="small" color={textColor}>
           {message}
         </Text>
         {action && <TextLink {...action} size="small" color="text" style={styles.action} />}

@@ -1,10 +1,13 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastClearance } from '@/hooks/useToastClearance';
-import { createThemedStyles, SCREEN_MARGIN, SPACING } from '@/theme';
+import { createThemedStyles, SCREEN_MARGIN, SPACING, useTheme } from '@/theme';
+
+const SCROLL_END_PADDING = SPACING.lg;
 
 interface ScreenProps {
   /** A `TopBar` or a `TabHeader`. */
@@ -18,6 +21,13 @@ interface ScreenProps {
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+/** Fades the content that scrolls under the footer. At the end it covers only padding. */
+function FooterFade(): ReactNode {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return <LinearGradient colors={[`${background}00`, background]} style={styles.footerFade} />;
 }
 
 /** The root of every route. It owns the background and the safe-area insets. */
@@ -57,7 +67,7 @@ export function Screen({
           style={styles.content}
           contentContainerStyle={[
             styles.scrollContent,
-            { paddingBottom: contentInset + SPACING.lg },
+            { paddingBottom: contentInset + SCROLL_END_PADDING },
             contentStyle,
           ]}
         >
@@ -74,6 +84,7 @@ export function Screen({
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerInset }]}
           >
+            {isScrollable && <FooterFade />}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -96,5 +107,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,
     backgroundColor: colors.background,
+  },
+  footerFade: {
+    position: 'absolute',
+    top: -SCROLL_END_PADDING,
+    left: 0,
+    right: 0,
+    height: SCROLL_END_PADDING,
+    pointerEvents: 'none',
   },
 }));

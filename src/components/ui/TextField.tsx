@@ -25,6 +25,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   /** Shows a counter. Longer text is kept, so that validation can report it. */
   characterLimit?: number;
   errorMessage?: string | null;
+  /** The height of an empty `multiline` field. */
+  minLineCount?: number;
   /** A control at the end of the field, such as Paste. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -44,6 +46,7 @@ export function TextField({
   label,
   characterLimit,
   errorMessage,
+  minLineCount = 3,
   trailing,
   style,
   onFocus,
@@ -54,6 +57,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
   const labelHeight = TYPOGRAPHY.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.caption);
+  const minHeight = minLineCount * TYPOGRAPHY.body.lineHeight + VERTICAL_PADDING;
 
   return (
     <View style={style}>
@@ -89,7 +93,7 @@ export function TextField({
               styles.input,
               // A single-line input extends under the label, so that the whole field is its touch target.
               inputProps.multiline
-                ? [styles.multilineInput, { marginTop: labelHeight + VERTICAL_PADDING }]
+                ? [styles.multilineInput, { minHeight, marginTop: labelHeight + VERTICAL_PADDING }]
                 : { paddingTop: labelHeight + VERTICAL_PADDING },
             ]}
             {...inputProps}
@@ -134,6 +138,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 80, maxHeight: 140, paddingTop: 2, textAlignVertical: 'top' },
+  multilineInput: { maxHeight: 140, paddingTop: 2, textAlignVertical: 'top' },
   trailing: { paddingRight: SPACING.sm },
 }));
