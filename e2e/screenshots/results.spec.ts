@@ -89,7 +89,7 @@ test('accessibility: results with votes', async ({ openDevice, server }) => {
     .scrollIntoViewIfNeeded();
   await captureState(page, 'results', 'scrolled');
 
-  await page.getByRole('button', { name: /^Reviewers/ }).click();
+  await page.getByRole('button', { name: /^2 of 4 finished/ }).click();
   await expect(page.getByText('Grandma')).toBeVisible();
   await captureState(page, 'results', 'reviewers');
 

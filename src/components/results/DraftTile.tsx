@@ -45,7 +45,7 @@ export const DraftTile = memo(function DraftTile({
         isSelected={isInShortlist}
         badge={
           countVotes(photo) > 0 && (
-            <TallyPill keepCount={photo.keepVoteCount} skipCount={photo.skipVoteCount} />
+            <TallyPill isCompact keepCount={photo.keepVoteCount} skipCount={photo.skipVoteCount} />
           )
         }
         onPress={() => onToggle(photoId)}

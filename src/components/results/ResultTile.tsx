@@ -34,9 +34,9 @@ export const ResultTile = memo(function ResultTile({
 
   return (
     <PhotoTile
-      label={hasVotes ? `${photoLabel}, ${t('review.tally', counts)}` : photoLabel}
+      label={hasVotes ? `${photoLabel}, ${t('results.votes.ratio', counts)}` : photoLabel}
       decision={section === 'shortlist' ? undefined : photo.decision}
-      badge={hasVotes && <TallyPill {...counts} />}
+      badge={hasVotes && <TallyPill isCompact {...counts} />}
       onPress={() => openRoute('results/pager', { section, photoId })}
       style={style}
     >

@@ -31,15 +31,15 @@ export function ReviewerSummary({ overview }: { overview: ResultsOverview }): Re
   return (
     <>
       <Touchable
-        aria-label={`${title}, ${finishedLabel}`}
+        accessibilityHint={title}
         feedback="opacity"
         onPress={() => setIsSheetOpen(true)}
         style={styles.summary}
       >
-        {avatars}
         <Text variant="small" color="textSecondary" align="right">
           {finishedLabel}
         </Text>
+        {avatars}
       </Touchable>
       <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
         <RowGroup>
@@ -53,5 +53,11 @@ export function ReviewerSummary({ overview }: { overview: ResultsOverview }): Re
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '48%' },
+  // Reversed, so that a screen reader reads the count before the names.
+  summary: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    maxWidth: '48%',
+  },
 });

@@ -13,7 +13,6 @@ import { ResultTile } from './ResultTile';
 const MAX_TILE_COUNT = 8;
 const VISIBLE_TILE_COUNT = 3;
 const TILE_GAP = SPACING.sm;
-/** Fits a tally with two-digit counts. */
 const MIN_TILE_WIDTH = 110;
 
 interface SectionStripProps {

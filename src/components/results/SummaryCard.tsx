@@ -40,7 +40,7 @@ function TargetButton({ keptCount, targetCount }: Counts): ReactNode {
   const keptLabel = useKeptLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { text, color } = describeTarget(t, { keptCount, targetCount });
-  const actionLabel = t(targetCount === null ? 'results.target.set' : 'results.target.edit');
+  const actionLabel = targetCount === null ? text : `${text}, ${t('results.target.edit')}`;
 
   return (
     <>

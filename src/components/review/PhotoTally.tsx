@@ -8,7 +8,11 @@ import { countVotes } from '@/services/results/classification';
 
 import { DetailChipButton } from './DetailChipButton';
 
-export function PhotoTally({ photo }: { photo: Photo }): ReactNode {
+export function PhotoTally({
+  photo,
+}: {
+  photo: Pick<Photo, 'id' | 'keepVoteCount' | 'skipVoteCount'>;
+}): ReactNode {
   const { t } = useTranslation();
   const [sheetPhotoId, setSheetPhotoId] = useState<string | null>(null);
   const votesSheet = useMemo(
@@ -23,7 +27,7 @@ export function PhotoTally({ photo }: { photo: Photo }): ReactNode {
   return (
     <>
       <DetailChipButton
-        label={`${t('review.tally', counts)}, ${t('results.votes.open')}`}
+        label={`${t('results.votes.ratio', counts)}, ${t('results.votes.open')}`}
         onPress={() => setSheetPhotoId(photo.id)}
       >
         <TallyPill {...counts} background="fill" />

@@ -47,7 +47,7 @@ describe('target', () => {
 
   it('can be removed', async () => {
     const { store } = await renderResults({ targetCount: 3 });
-    await pressButton('0 of 3 kept, Change target');
+    await pressButton(/Change target$/);
 
     await pressButton('Remove target');
 
@@ -152,7 +152,7 @@ describe('sections', () => {
     await pressButton('Mostly skipped, 1 photo');
 
     expect(await screen.findByRole('button', { name: /^Photo/ })).toHaveAccessibleName(
-      'Photo 2, Undecided, 0 keep, 1 skip',
+      'Photo 2, Undecided, keep–skip votes 0–1',
     );
   });
 
@@ -168,7 +168,7 @@ describe('sections', () => {
   it('shows who voted from the tally in Review', async () => {
     await renderResults({ route: '', votes: ['skip'] });
 
-    await pressButton('0 keep, 1 skip, See who voted');
+    await pressButton('keep–skip votes 0–1, See who voted');
 
     expect(await screen.findByRole('heading', { name: 'Skip · 1' })).toBeOnTheScreen();
     expect(screen.getByText('Zoë')).toBeOnTheScreen();

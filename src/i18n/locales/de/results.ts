@@ -7,7 +7,7 @@ export const resultsMessages: Translations['results'] = {
     kept: { one: 'behalten', other: 'behalten' },
     keptOfTarget: 'von %{targetCount} behalten',
     room: { one: 'Platz für %{count} mehr', other: 'Platz für %{count} mehr' },
-    excess: { one: '%{count} über dem Ziel', other: '%{count} über dem Ziel' },
+    excess: { one: '%{count} zu viel', other: '%{count} zu viel' },
     onTarget: 'Genau am Ziel',
     finished: '%{finishedCount} von %{reviewerCount} fertig',
   },
@@ -39,7 +39,7 @@ export const resultsMessages: Translations['results'] = {
     title: 'Diese Abstimmung ist beendet',
     message: 'Niemand hat abgestimmt. Öffne sie wieder oder entwirf deine Auswahl allein.',
     notice: 'Die Stimmen bleiben. Öffne sie wieder, um nachzufragen oder zu veröffentlichen.',
-    action: 'Zum Teilen',
+    action: 'Abstimmung verwalten',
   },
   offline: 'Du bist offline. Neue Stimmen kommen, sobald du wieder online bist.',
   sections: {
@@ -94,7 +94,12 @@ export const resultsMessages: Translations['results'] = {
     },
     undecidedOnly: { one: 'Nur das offene', other: 'Nur die %{count} offenen' },
   },
-  votes: { open: 'Stimmen ansehen', none: 'Keine Stimme', openNotes: 'Notizen öffnen' },
+  votes: {
+    ratio: 'Stimmen behalten–auslassen %{keepCount}–%{skipCount}',
+    open: 'Stimmen ansehen',
+    none: 'Keine Stimme',
+    openNotes: 'Notizen öffnen',
+  },
   round: {
     action: 'Nachfragen',
     message:

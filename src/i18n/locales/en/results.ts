@@ -36,7 +36,7 @@ export const resultsMessages = {
     title: 'This review is closed',
     message: 'No one voted. Reopen it, or draft a shortlist on your own.',
     notice: 'The votes stay on this phone. Reopen the review to ask again or publish.',
-    action: 'Open sharing',
+    action: 'Manage sharing',
   },
   offline: 'You’re offline. New votes arrive when you reconnect.',
   sections: {
@@ -92,6 +92,7 @@ export const resultsMessages = {
     undecidedOnly: { one: 'Only the undecided one', other: 'Only the %{count} undecided' },
   },
   votes: {
+    ratio: 'keep–skip votes %{keepCount}–%{skipCount}',
     open: 'See who voted',
     none: 'No vote',
     openNotes: 'Open notes',
@@ -130,7 +131,7 @@ export const resultsMessages = {
     noChanges: 'No changes',
     details: 'Details',
     shortfall: 'There aren’t enough different undecided photos to reach your target.',
-    noHints: 'With no votes or hints yet, this draft only spreads over your scenes.',
+    noHints: 'With no votes or hints yet, this draft just picks evenly from each scene.',
     onTarget: {
       title: 'Right on target',
       message: 'You’ve kept exactly as many photos as you wanted.',
@@ -177,13 +178,13 @@ export const resultsMessages = {
   shortlist: {
     title: 'Your shortlist',
     open: 'See your shortlist',
-    status: { unpublished: 'Not published', published: 'Published', outdated: 'Needs an update' },
+    status: { unpublished: 'Private', published: 'Published', outdated: 'Outdated' },
     description: {
       unpublished: 'Only you can see this. Publish it to show reviewers the final picks.',
       published: 'Reviewers can see this shortlist while the review is open.',
       outdated: 'You’ve made changes. Reviewers still see the earlier shortlist.',
     },
-    emptyMessage: 'Photos that you keep make up your shortlist.',
+    emptyMessage: 'The photos you keep make up your shortlist.',
     notShared: 'Share this project to show others your shortlist.',
     unshared: {
       one: '%{count} kept photo isn’t shared, so reviewers won’t see it.',

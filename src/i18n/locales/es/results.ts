@@ -38,9 +38,9 @@ export const resultsMessages: Translations['results'] = {
     title: 'Esta revisión está cerrada',
     message: 'Nadie votó. Reábrela o crea un borrador por tu cuenta.',
     notice: 'Los votos se quedan aquí. Reábrela para volver a preguntar o publicar.',
-    action: 'Ir a Compartir',
+    action: 'Gestionar la revisión',
   },
-  offline: 'Sin conexión. Los votos nuevos llegarán cuando te conectes.',
+  offline: 'No tienes conexión. Los votos nuevos llegarán cuando te conectes.',
   sections: {
     favorites: {
       title: 'Favoritas',
@@ -93,7 +93,12 @@ export const resultsMessages: Translations['results'] = {
     },
     undecidedOnly: { one: 'Solo la que está sin decidir', other: 'Solo las %{count} sin decidir' },
   },
-  votes: { open: 'Ver quién votó', none: 'Sin voto', openNotes: 'Abrir las notas' },
+  votes: {
+    ratio: 'votos conservar–omitir %{keepCount}–%{skipCount}',
+    open: 'Ver quién votó',
+    none: 'Sin voto',
+    openNotes: 'Abrir las notas',
+  },
   round: {
     action: 'Volver a preguntar',
     message:
@@ -107,7 +112,7 @@ export const resultsMessages: Translations['results'] = {
     },
     unpublishes: 'Esto retira tu selección. Podrás volver a publicarla después.',
     replaces: 'Sustituye a la ronda %{roundNumber}, que no todos han terminado.',
-    offline: 'Sin conexión. Conéctate para empezar una ronda.',
+    offline: 'No tienes conexión. Conéctate para empezar una ronda.',
   },
   draft: {
     action: 'Proponer mi selección',
@@ -188,7 +193,7 @@ export const resultsMessages: Translations['results'] = {
       other: '%{count} fotos conservadas no están compartidas, así que no las verán.',
     },
     addToShare: 'Añadir a la revisión',
-    offline: 'Sin conexión. Conéctate para publicar o retirar tu selección.',
+    offline: 'No tienes conexión. Conéctate para publicar o retirar tu selección.',
     publish: 'Publicar la selección',
     update: 'Actualizar la selección',
     unpublish: 'Retirar',

@@ -24,7 +24,7 @@ export const resultsMessages: Translations['results'] = {
   notShared: {
     title: '아직 공유하지 않았어요',
     message: '투표할 사람을 초대하거나 AI 힌트로 직접 초안을 만들어 보세요.',
-    action: '프로젝트 공유하기',
+    action: '프로젝트 공유',
   },
   noVotes: {
     title: '아직 투표가 없어요',
@@ -35,9 +35,9 @@ export const resultsMessages: Translations['results'] = {
     title: '종료된 리뷰예요',
     message: '투표한 사람이 없어요. 다시 열거나 직접 초안을 만들어 보세요.',
     notice: '투표는 그대로 남아요. 다시 묻거나 공개하려면 리뷰를 다시 열어 주세요.',
-    action: '공유 화면 열기',
+    action: '공유 관리',
   },
-  offline: '오프라인이에요. 다시 연결되면 새 투표를 가져와요.',
+  offline: '오프라인 상태예요. 다시 연결되면 새 투표를 가져와요.',
   sections: {
     favorites: {
       title: '인기 사진',
@@ -84,7 +84,12 @@ export const resultsMessages: Translations['results'] = {
     },
     undecidedOnly: { other: '미정인 %{count}장만' },
   },
-  votes: { open: '투표한 사람 보기', none: '투표 안 함', openNotes: '메모 열기' },
+  votes: {
+    ratio: '남기기–넘기기 투표 %{keepCount}–%{skipCount}',
+    open: '투표한 사람 보기',
+    none: '투표 안 함',
+    openNotes: '메모 열기',
+  },
   round: {
     action: '다시 묻기',
     message:
@@ -95,7 +100,7 @@ export const resultsMessages: Translations['results'] = {
     progress: { other: '사진 %{count}장을 다시 물었어요.' },
     unpublishes: '최종 선택 공개가 취소돼요. 나중에 다시 공개할 수 있어요.',
     replaces: '아직 모두가 마치지 않은 %{roundNumber}라운드를 대체해요.',
-    offline: '오프라인이에요. 라운드를 시작하려면 연결해 주세요.',
+    offline: '오프라인 상태예요. 라운드를 시작하려면 연결해 주세요.',
   },
   draft: {
     action: '최종 선택 초안 만들기',
@@ -132,7 +137,7 @@ export const resultsMessages: Translations['results'] = {
       title: '초안을 버릴까요?',
       message: '조정한 내용이 아직 적용되지 않았어요.',
       confirm: '버리기',
-      cancel: '계속 편집',
+      cancel: '계속 수정하기',
     },
     reasons: {
       favorite: '인기 사진',
@@ -166,7 +171,7 @@ export const resultsMessages: Translations['results'] = {
     notShared: '최종 선택을 보여 주려면 프로젝트를 공유해 주세요.',
     unshared: { other: '남긴 사진 중 %{count}장은 공유되지 않아 리뷰어에게 보이지 않아요.' },
     addToShare: '리뷰에 추가',
-    offline: '오프라인이에요. 공개하거나 공개를 취소하려면 연결해 주세요.',
+    offline: '오프라인 상태예요. 공개하거나 공개를 취소하려면 연결해 주세요.',
     publish: '최종 선택 공개',
     update: '최종 선택 업데이트',
     unpublish: '공개 취소',
