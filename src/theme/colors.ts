@@ -10,6 +10,7 @@ const SHARED_COLORS = {
   onKeep: '#10231A',
   /** Dims the screen behind a dialog or a sheet, and dims a skipped photo. */
   scrim: '#00000099',
+  subtleScrim: '#0000006B',
   /** The overlays are opaque enough for text on any photo. */
   darkOverlay: '#121211B8',
   onDarkOverlay: '#FFFFFF',

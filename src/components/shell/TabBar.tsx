@@ -111,7 +111,8 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     borderWidth: 1,
     borderColor: colorScheme === 'dark' ? colors.border : colors.surface,
     borderRadius: RADII.full,
-    backgroundColor: colors.surface,
+    // In dark, no shadow separates the pill from the cards that scroll under it.
+    backgroundColor: colorScheme === 'dark' ? colors.fill : colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
   tab: {
