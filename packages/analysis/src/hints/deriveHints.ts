@@ -3,7 +3,7 @@ import { findDefect, findOnlyGoodShots } from './defects';
 import { rankGroup } from './groupRanking';
 import type { DerivedHint, MeasuredPhoto, Recommendation } from './hint';
 import { findSimilarGroups } from './similarGroups';
-import { createTimeline } from './timeline';
+import { createTimeline, type TimedPhoto } from './timeline';
 
 function recommendUngroupedPhoto(measurements: PhotoMeasurements): Recommendation {
   const defect = findDefect(measurements);
@@ -35,7 +35,7 @@ function createUngroupedHint({ photoId, measurements }: MeasuredPhoto): DerivedH
   };
 }
 
-function createGroupHints(group: readonly MeasuredPhoto[]): DerivedHint[] {
+function createGroupHints(group: readonly TimedPhoto[]): DerivedHint[] {
   return rankGroup(group).map(({ photo, recommendation }, rankInGroup) => ({
     ...createUngroupedHint(photo),
     similarGroup: group[0]!.photoId,

@@ -1,7 +1,9 @@
 import type { CloudMeasurements, PhotoMeasurements } from '../measurements';
 import { findDefect, type Defect } from './defects';
-import type { MeasuredPhoto, Recommendation } from './hint';
+import type { Recommendation } from './hint';
 import type { HintReason } from './hintReason';
+import { isSimilarPair } from './similarGroups';
+import type { TimedPhoto } from './timeline';
 
 // Penalties are in units of blurScore.
 const CLOSED_EYES_PENALTY = 0.3;
@@ -28,14 +30,14 @@ const BEST_REASON_BY_RUNNER_UP_DEFECT: Record<Defect, HintReason> = {
 };
 
 interface ScoredFrame {
-  photo: MeasuredPhoto;
+  photo: TimedPhoto;
   defect: Defect | null;
   penalties: Penalties;
   totalPenalty: number;
 }
 
 interface RankedFrame {
-  photo: MeasuredPhoto;
+  photo: TimedPhoto;
   recommendation: Recommendation;
 }
 
@@ -44,7 +46,7 @@ function isCloudMeasured(measurements: PhotoMeasurements): measurements is Cloud
 }
 
 /** A criterion applies only if every frame has its measurement, so an absent one is no advantage. */
-function scoreFrames(group: readonly MeasuredPhoto[]): ScoredFrame[] {
+function scoreFrames(group: readonly TimedPhoto[]): ScoredFrame[] {
   const cloudFrames = group.map((photo) => photo.measurements).filter(isCloudMeasured);
   const hasExpressions = cloudFrames.length === group.length;
   const hasFaceBlur = cloudFrames.every(({ faceBlurScore }) => faceBlurScore !== null);
@@ -73,15 +75,23 @@ function findDecidingCriterion(best: ScoredFrame, other: ScoredFrame): Criterion
   return CRITERIA[margins.indexOf(Math.max(...margins))]!;
 }
 
+function hasFewerFaces(frame: ScoredFrame, other: ScoredFrame): boolean {
+  return frame.photo.measurements.faceCount < other.photo.measurements.faceCount;
+}
+
 function recommendBestFrame(best: ScoredFrame, runnerUp: ScoredFrame): Recommendation {
   if (best.defect) {
     // Every frame has a defect, and skipping all of them would leave none of this scene.
     return { suggestion: 'none', reason: best.defect };
   }
-  const reason = runnerUp.defect
-    ? BEST_REASON_BY_RUNNER_UP_DEFECT[runnerUp.defect]
-    : CRITERION_REASONS[findDecidingCriterion(best, runnerUp)].best;
-  return { suggestion: 'keep', reason };
+  if (runnerUp.defect) {
+    return { suggestion: 'keep', reason: BEST_REASON_BY_RUNNER_UP_DEFECT[runnerUp.defect] };
+  }
+  const criterion = findDecidingCriterion(best, runnerUp);
+  // A face that has turned away or left the frame has no closed eyes, but no open ones either.
+  return criterion === 'closedEyes' && hasFewerFaces(best, runnerUp)
+    ? { suggestion: 'none', reason: 'similar_to_best' }
+    : { suggestion: 'keep', reason: CRITERION_REASONS[criterion].best };
 }
 
 function recommendOtherFrame(best: ScoredFrame, frame: ScoredFrame): Recommendation {
@@ -91,14 +101,15 @@ function recommendOtherFrame(best: ScoredFrame, frame: ScoredFrame): Recommendat
   if (frame.totalPenalty - best.totalPenalty < MIN_SKIP_PENALTY) {
     return { suggestion: 'none', reason: 'similar_to_best' };
   }
-  return {
-    suggestion: 'skip',
-    reason: CRITERION_REASONS[findDecidingCriterion(best, frame)].other,
-  };
+  const criterion = findDecidingCriterion(best, frame);
+  const isReplaceable = isSimilarPair(best.photo, frame.photo) && !hasFewerFaces(best, frame);
+  // A kiss or a serious portrait has fewer smiles on purpose.
+  const isSkipped = isReplaceable && criterion !== 'smiles';
+  return { suggestion: isSkipped ? 'skip' : 'none', reason: CRITERION_REASONS[criterion].other };
 }
 
 /** Sorts a group of two or more photos from best to worst. Ties keep the order of `group`. */
-export function rankGroup(group: readonly MeasuredPhoto[]): RankedFrame[] {
+export function rankGroup(group: readonly TimedPhoto[]): RankedFrame[] {
   const frames = scoreFrames(group).sort(compareFrames);
   const best = frames[0]!;
   return frames.map((frame) => ({

@@ -3,42 +3,43 @@ import { isWithinRetakeInterval, type TimedPhoto } from './timeline';
 
 export const MAX_SIMILAR_HASH_DISTANCE = 10;
 
-/** An element of a disjoint-set forest. A root has no `parent`. */
 interface PhotoNode {
   photo: TimedPhoto;
   hash: ParsedHash;
-  parent: PhotoNode | null;
+  /** One array, in no particular order, that every node of the group refers to. */
+  group: PhotoNode[];
 }
 
 function createNode(photo: TimedPhoto): PhotoNode {
-  return { photo, hash: parseHash(photo.measurements.perceptualHash), parent: null };
+  const node: PhotoNode = { photo, hash: parseHash(photo.measurements.perceptualHash), group: [] };
+  node.group.push(node);
+  return node;
 }
 
-function findRoot(node: PhotoNode): PhotoNode {
-  let root = node;
-  while (root.parent) {
-    root = root.parent;
+function mergeGroups(a: PhotoNode[], b: PhotoNode[]): void {
+  const [smaller, larger] = a.length < b.length ? [a, b] : [b, a];
+  for (const node of smaller) {
+    node.group = larger;
+    larger.push(node);
   }
-  return root;
 }
 
-function mergeWithEarlierNodes(nodes: readonly PhotoNode[], nodeIndex: number): void {
-  const node = nodes[nodeIndex]!;
-  let root = node;
-  for (let index = nodeIndex - 1; index >= 0; index--) {
-    const earlier = nodes[index]!;
-    if (!isWithinRetakeInterval(node.photo, earlier.photo)) {
-      return;
+function mergeSimilarNodes(nodes: readonly PhotoNode[]): void {
+  let startIndex = 0;
+  nodes.forEach((node, nodeIndex) => {
+    while (!isWithinRetakeInterval(node.photo, nodes[startIndex]!.photo)) {
+      startIndex++;
     }
-    const earlierRoot = findRoot(earlier);
-    if (
-      earlierRoot !== root &&
-      computeHammingDistance(node.hash, earlier.hash) <= MAX_SIMILAR_HASH_DISTANCE
-    ) {
-      root.parent = earlierRoot;
-      root = earlierRoot;
+    for (let index = startIndex; index < nodeIndex; index++) {
+      const { group, hash } = nodes[index]!;
+      if (
+        group !== node.group &&
+        computeHammingDistance(node.hash, hash) <= MAX_SIMILAR_HASH_DISTANCE
+      ) {
+        mergeGroups(group, node.group);
+      }
     }
-  }
+  });
 }
 
 /**
@@ -47,14 +48,18 @@ function mergeWithEarlierNodes(nodes: readonly PhotoNode[], nodeIndex: number): 
  */
 export function findSimilarGroups(timeline: readonly TimedPhoto[]): TimedPhoto[][] {
   const nodes = timeline.map(createNode);
-  nodes.forEach((_, index) => mergeWithEarlierNodes(nodes, index));
+  mergeSimilarNodes(nodes);
 
-  const groupsByRoot = new Map<PhotoNode, TimedPhoto[]>();
-  for (const node of nodes) {
-    const root = findRoot(node);
-    const group = groupsByRoot.get(root) ?? [];
-    group.push(node.photo);
-    groupsByRoot.set(root, group);
+  const photosByGroup = new Map<PhotoNode[], TimedPhoto[]>();
+  for (const { group, photo } of nodes) {
+    const photos = photosByGroup.get(group) ?? [];
+    photos.push(photo);
+    photosByGroup.set(group, photos);
   }
-  return [...groupsByRoot.values()].filter((group) => group.length > 1);
+  return [...photosByGroup.values()].filter((photos) => photos.length > 1);
+}
+
+/** Two photos of one group need not be similar, because other photos can connect them. */
+export function isSimilarPair(a: TimedPhoto, b: TimedPhoto): boolean {
+  return findSimilarGroups([a, b]).length > 0;
 }

@@ -77,13 +77,45 @@ describe('deriveHints in a similar group', () => {
     },
   );
 
-  it('prefers the frame with more smiles', () => {
+  it('prefers the frame with more smiles without skipping the other', () => {
     const smiling = createCloudPhoto('b', { smilingFaceCount: 2 });
 
     expect(deriveRecommendations(createCloudPhoto('a'), smiling)).toEqual([
-      'skip: fewer_smiles_than_best',
+      'none: fewer_smiles_than_best',
       'keep: most_smiles_in_group',
     ]);
+  });
+
+  it('does not skip a frame that only a third photo connects to the best one', () => {
+    const recommendations = deriveRecommendations(
+      createDevicePhoto('a'),
+      createDevicePhoto('b', { blurScore: 0.4, perceptualHash: '00000000000000ff' }),
+      createDevicePhoto('c', { blurScore: 0.4, perceptualHash: '000000000000ffff' }),
+    );
+
+    expect(recommendations).toEqual([
+      'keep: sharpest_in_group',
+      'skip: softer_than_best',
+      'none: softer_than_best',
+    ]);
+  });
+
+  it('does not skip a frame with more faces than the best one', () => {
+    const largerGroup = createDevicePhoto('b', { blurScore: 0.4, faceCount: 3 });
+
+    expect(deriveRecommendations(createDevicePhoto('a'), largerGroup)).toEqual([
+      'keep: sharpest_in_group',
+      'none: softer_than_best',
+    ]);
+  });
+
+  it('does not report open eyes for a frame that lacks the face', () => {
+    const recommendations = deriveRecommendations(
+      createCloudPhoto('a', { faceCount: 0, faceBlurScore: null }),
+      createCloudPhoto('b', { closedEyeFaceCount: 1 }),
+    );
+
+    expect(recommendations).toEqual(['none: similar_to_best', 'none: closed_eyes']);
   });
 
   it('does not skip the best frame when all are blurry', () => {
