@@ -4,6 +4,8 @@ import type { SqlReader, SqlTransaction } from './database';
 
 export type AnalysisSource = PhotoMeasurements['source'];
 
+export const ANALYSIS_SOURCES: readonly AnalysisSource[] = ['device', 'cloud'];
+
 export type NotCheckedCause = 'missing' | 'not_allowed' | 'in_cloud' | 'unreadable' | 'timeout';
 
 export type AnalysisOutcome =

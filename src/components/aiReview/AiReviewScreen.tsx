@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LoadStateView, Screen, Skeleton, Text, TopBar } from '@/components/ui';
 import type { SqlReader } from '@/database/database';
+import { ANALYSIS_SOURCES } from '@/database/photoAnalysisRepository';
 import { useAiReview } from '@/hooks/hints/useAiReview';
 import { useCloudConsent } from '@/hooks/hints/useCloudConsent';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
@@ -20,7 +21,6 @@ import { RunActions } from './RunActions';
 import { RunNotice } from './RunNotice';
 import { SourceCard } from './SourceCard';
 
-const SOURCES = ['device', 'cloud'] as const;
 const CARD_SKELETON_HEIGHT = 166;
 
 interface AiReviewViewProps {
@@ -44,7 +44,7 @@ function AiReviewSkeleton(): ReactNode {
   return (
     <View style={styles.skeleton}>
       <Introduction />
-      {SOURCES.map((source) => (
+      {ANALYSIS_SOURCES.map((source) => (
         <Skeleton key={source} height={CARD_SKELETON_HEIGHT} radius={RADII.card} />
       ))}
     </View>
@@ -91,7 +91,7 @@ function AiReviewView({ projectId, overview }: AiReviewViewProps): ReactNode {
       }
     >
       <Introduction />
-      {SOURCES.map((cardSource) => (
+      {ANALYSIS_SOURCES.map((cardSource) => (
         <Fragment key={cardSource}>
           <SourceCard
             source={cardSource}

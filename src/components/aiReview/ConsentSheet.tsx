@@ -17,12 +17,12 @@ interface ConsentSheetProps {
   onSelectDevice: () => void;
 }
 
-function getSheetTitle(t: Translate, { photoIds, uploadCount }: CloudPlan): string {
+function getSheetTitle(t: Translate, { photoIds, uploadPhotoIds }: CloudPlan): string {
   if (photoIds.length === 0) {
     return t('hints.quota.exceededTitle');
   }
-  return uploadCount > 0
-    ? t('hints.consent.uploadTitle', { count: uploadCount })
+  return uploadPhotoIds.length > 0
+    ? t('hints.consent.uploadTitle', { count: uploadPhotoIds.length })
     : t('hints.consent.reuseTitle');
 }
 
@@ -42,8 +42,9 @@ function ConsentTerm(props: { icon: IconName; title: string; message: string }):
 
 function ConsentForm({ plan, onConfirm }: { plan: CloudPlan; onConfirm: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { photoIds, uploadCount, deferredCount, quota } = plan;
+  const { photoIds, uploadPhotoIds, deferredCount, quota } = plan;
   const isCompactWindow = useIsCompactWindow();
+  const uploadCount = uploadPhotoIds.length;
   const reusedCount = photoIds.length - uploadCount;
 
   return (

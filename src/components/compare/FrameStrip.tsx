@@ -6,7 +6,7 @@ import { PhotoThumbnail } from '@/components/share/PhotoThumbnail';
 import { Icon, Touchable } from '@/components/ui';
 import type { Photo } from '@/database/photoRepository';
 import { useTranslation } from '@/i18n';
-import type { FramePair } from '@/services/hints/similarGroups';
+import type { FramePair } from '@/services/hints/framePair';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 const THUMBNAIL_SIZE = 44;

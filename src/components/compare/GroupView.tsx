@@ -7,7 +7,8 @@ import { NO_ZOOM } from '@/components/pager/pagerGeometry';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
-import { createFramePair, selectFrame, type SimilarGroup } from '@/services/hints/similarGroups';
+import { createFramePair, selectFrame } from '@/services/hints/framePair';
+import type { SimilarGroup } from '@/services/hints/similarGroups';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { ComparePane } from './ComparePane';

@@ -36,9 +36,12 @@ CREATE TABLE analysis_runs (
 -- The unfinished parts of a cloud analysis. Each is one run on the server, with the same id.
 CREATE TABLE cloud_batches (
   id TEXT PRIMARY KEY,
-  -- NULL after a stop or the project's deletion, until the server has cancelled the run.
+  -- NULL after the project's deletion, which queues a cancellation as is_stopped does.
   project_id TEXT REFERENCES projects (id) ON DELETE SET NULL,
   photo_ids TEXT NOT NULL,
-  is_submitted INTEGER NOT NULL DEFAULT 0
+  -- Those of photo_ids whose upload the host consented to.
+  upload_photo_ids TEXT NOT NULL,
+  is_submitted INTEGER NOT NULL DEFAULT 0,
+  is_stopped INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 `;

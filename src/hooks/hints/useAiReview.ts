@@ -34,7 +34,7 @@ function useAnalysisBlocker(source: AnalysisSource): AnalysisBlocker | null {
   return permission === 'denied' || permission === 'undetermined' ? 'noAccess' : null;
 }
 
-/** Also returns to Review when a run finishes while the screen has focus. */
+/** Also returns to Review when the selected source's run finishes while the screen has focus. */
 export function useAiReview(projectId: string, { coverage }: AnalysisOverview): AiReviewControl {
   const navigation = useNavigation();
   const returnToReview = useReturnToReview();
@@ -49,8 +49,8 @@ export function useAiReview(projectId: string, { coverage }: AnalysisOverview): 
   });
   const source = isCloudLocked ? 'device' : selectedSource;
 
-  useRunFinishListener(projectId, () => {
-    if (navigation.isFocused()) {
+  useRunFinishListener(projectId, (_, finishedSource) => {
+    if (finishedSource === source && navigation.isFocused()) {
       returnToReview();
     }
   });

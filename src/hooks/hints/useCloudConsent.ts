@@ -32,7 +32,7 @@ export function useCloudConsent(projectId: string): CloudConsent {
     // A closing sheet still takes presses.
     if (isOpen && plan) {
       setIsOpen(false);
-      await cloudAnalysis.startAnalysis(projectId, plan.photoIds);
+      await cloudAnalysis.startAnalysis(projectId, plan);
     }
   });
 

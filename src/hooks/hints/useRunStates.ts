@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { AnalysisSource } from '@/database/photoAnalysisRepository';
+import { ANALYSIS_SOURCES, type AnalysisSource } from '@/database/photoAnalysisRepository';
 import { useServices } from '@/hooks/useServices';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { RunSummary } from '@/services/hints/hintService';
@@ -21,17 +21,18 @@ export function useRunStates(projectId: string): RunStates {
 /** Calls `onFinish` each time that a run of either source finishes for the project. */
 export function useRunFinishListener(
   projectId: string,
-  onFinish: (summary: RunSummary) => void,
+  onFinish: (summary: RunSummary, source: AnalysisSource) => void,
 ): void {
   const { deviceAnalysis, cloudAnalysis } = useServices();
   const handleFinish = useStableCallback(onFinish);
 
   useEffect(() => {
-    const unsubscribeFunctions = [deviceAnalysis, cloudAnalysis].map(({ store }) =>
-      store.subscribe((runs, previousRuns) => {
+    const stores = { device: deviceAnalysis.store, cloud: cloudAnalysis.store };
+    const unsubscribeFunctions = ANALYSIS_SOURCES.map((source) =>
+      stores[source].subscribe((runs, previousRuns) => {
         const run = runs[projectId];
         if (run?.status === 'finished' && run !== previousRuns[projectId]) {
-          handleFinish(run.summary);
+          handleFinish(run.summary, source);
         }
       }),
     );

@@ -9,6 +9,7 @@ import type { RunContext, RunProgress } from '../hints/runTracker';
 import { createPreviewUploader } from '../previews/previewUploader';
 import { submitBatch } from './batchSubmission';
 import type { CloudContext } from './cloudContext';
+import { selectConsentedUploads } from './cloudPlan';
 
 interface BatchContext extends RunContext {
   /** The photos of the whole analysis. */
@@ -41,13 +42,15 @@ export function createBatchRunner(context: CloudContext): RunBatch {
   const { aiApi, apiClient, database, pro, getTime } = context;
   const previewUploader = createPreviewUploader(context, 'cache/ai-uploads');
 
-  async function uploadMissingPreviews(
-    { runId, missingPhotoIds }: AiRun,
+  /** Afterwards the server fails and refunds every photo that still has no preview. */
+  async function uploadPreviews(
+    runId: string,
+    photoIds: readonly string[],
     batchContext: BatchContext,
   ): Promise<AiRun> {
     const { signal } = batchContext;
     const reportUnprocessedCount = createPhaseReporter('uploading', batchContext, getTime);
-    const photos = await listPhotosById(database, missingPhotoIds);
+    const photos = await listPhotosById(database, photoIds);
     let unprocessedCount = photos.length;
     reportUnprocessedCount(unprocessedCount);
     const upload = pro.runWithToken((token) =>
@@ -86,7 +89,9 @@ export function createBatchRunner(context: CloudContext): RunBatch {
       ? await aiApi.fetchRun(batch.id, batchContext.signal)
       : await submitBatch(context, batchContext.projectId, batch);
     if (run.missingPhotoIds.length > 0) {
-      run = await uploadMissingPreviews(run, batchContext);
+      // The server also lacks the previews of a share that has closed since the consent.
+      const photoIds = selectConsentedUploads(batch, run.missingPhotoIds);
+      run = await uploadPreviews(run.runId, photoIds, batchContext);
     }
     return pollUntilEnded(run, batchContext);
   };

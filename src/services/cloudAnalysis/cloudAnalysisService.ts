@@ -1,7 +1,6 @@
 import { createAiApi } from '@/api/aiApi';
 import { hasErrorCode } from '@/api/apiError';
 import { listRunProjectIds } from '@/database/analysisRunRepository';
-import { deleteCloudBatch, listBatchIdsToCancel } from '@/database/cloudBatchRepository';
 
 import type { CoreServices } from '../core/coreServices';
 import { createHintService } from '../hints/hintService';
@@ -10,6 +9,7 @@ import type { ProService } from '../pro/proService';
 import type { SessionService } from '../session/sessionService';
 import { createFlushLoop } from '../sync/flushLoop';
 import { isRetryableError } from '../sync/retryPolicy';
+import { sendQueuedCancellations } from './batchCancellation';
 import type { CloudContext } from './cloudContext';
 import { createCloudPlan, type CloudPlan } from './cloudPlan';
 import { createCloudRunSteps } from './cloudRunSteps';
@@ -18,8 +18,8 @@ export interface CloudAnalysisService {
   store: RunStore;
   /** Fetches the quota. It sends nothing about the photos. */
   planAnalysis(projectId: string, photoIds: readonly string[]): Promise<CloudPlan>;
-  /** Call it only with the host's consent. Resolves once the run is stored and started. */
-  startAnalysis(projectId: string, photoIds: readonly string[]): Promise<void>;
+  /** Requires the host's consent to `plan`. Resolves once the run is stored and started. */
+  startAnalysis(projectId: string, plan: CloudPlan): Promise<void>;
   /** Continues or joins the stored run. Resolves at its end; a failure goes to `store`. */
   resumeAnalysis(projectId: string): Promise<void>;
   /** Works offline. The server refunds the photos that it has not measured. */
@@ -29,19 +29,6 @@ export interface CloudAnalysisService {
   /** Stops every run, and deletes a Pro holder's runs and previews. The hints stay. */
   deleteCloudData(): Promise<void>;
   startBackgroundWork(): () => void;
-}
-
-async function sendQueuedCancellations({ aiApi, database }: CloudContext): Promise<void> {
-  for (const batchId of await listBatchIdsToCancel(database)) {
-    try {
-      await aiApi.cancelRun(batchId);
-    } catch (error) {
-      if (isRetryableError(error)) {
-        throw error;
-      }
-    }
-    await database.runTransaction((transaction) => deleteCloudBatch(transaction, batchId));
-  }
 }
 
 function hasRetryableError(state: RunState | undefined): boolean {
@@ -55,11 +42,11 @@ export function createCloudAnalysisService(
 ): CloudAnalysisService {
   const aiApi = createAiApi(core.apiClient, pro.runWithToken);
   const context: CloudContext = { ...core, session, pro, aiApi, hints: createHintService(core) };
-  const steps = createCloudRunSteps(context);
   const { store, startRun, stopRun } = createRunTracker();
   const cancellationLoop = createFlushLoop(core.deviceStatus, () =>
     sendQueuedCancellations(context),
   );
+  const steps = createCloudRunSteps(context, cancellationLoop.requestFlush);
   const resumeLoop = createFlushLoop(core.deviceStatus, resumeStoredRuns);
 
   function resumeAnalysis(projectId: string): Promise<void> {
@@ -78,9 +65,8 @@ export function createCloudAnalysisService(
     }
   }
 
-  async function stopAnalysis(projectId: string): Promise<void> {
-    await stopRun(projectId, () => steps.cancelRun(projectId));
-    void cancellationLoop.requestFlush();
+  function stopAnalysis(projectId: string): Promise<void> {
+    return stopRun(projectId, () => steps.endRun(projectId));
   }
 
   return {
@@ -90,8 +76,8 @@ export function createCloudAnalysisService(
 
     planAnalysis: (projectId, photoIds) => createCloudPlan(context, projectId, photoIds),
 
-    async startAnalysis(projectId, photoIds) {
-      await steps.enqueueBatches(projectId, photoIds);
+    async startAnalysis(projectId, plan) {
+      await steps.enqueueBatches(projectId, plan);
       void resumeAnalysis(projectId);
     },
 

@@ -10,10 +10,18 @@ export interface CloudPlan {
   /** The requested photos that today's quota covers. */
   photoIds: string[];
   /** Those of `photoIds` that have no preview in an active share. */
-  uploadCount: number;
+  uploadPhotoIds: string[];
   /** The requested photos beyond the quota. */
   deferredCount: number;
   quota: AiQuota;
+}
+
+export function selectConsentedUploads(
+  { uploadPhotoIds }: Pick<CloudPlan, 'uploadPhotoIds'>,
+  photoIds: readonly string[],
+): string[] {
+  const consentedPhotoIds = new Set(uploadPhotoIds);
+  return photoIds.filter((photoId) => consentedPhotoIds.has(photoId));
 }
 
 /** Returns the id of the project's share if it is active and belongs to the signed-in account. */
@@ -42,7 +50,7 @@ export async function createCloudPlan(
   );
   return {
     photoIds,
-    uploadCount: photoIds.filter((photoId) => !sharedPhotoIds.has(photoId)).length,
+    uploadPhotoIds: photoIds.filter((photoId) => !sharedPhotoIds.has(photoId)),
     deferredCount: requestedPhotoIds.length - photoIds.length,
     quota,
   };

@@ -1,55 +1,36 @@
-import { MAX_AI_PHOTOS_PER_RUN, type AiRun } from '@shortroll/contract';
+import { MAX_AI_PHOTOS_PER_RUN } from '@shortroll/contract';
 
 import { hasErrorCode } from '@/api/apiError';
 import { insertAnalysisRun } from '@/database/analysisRunRepository';
 import {
-  deleteCloudBatch,
   insertCloudBatch,
   listCloudBatches,
   queueBatchCancellations,
 } from '@/database/cloudBatchRepository';
-import type { PhotoAnalysis } from '@/database/photoAnalysisRepository';
-import { listPhotosById } from '@/database/photoRepository';
 
 import { loadAnalysisOverview } from '../hints/analysisOverview';
-import { saveAnalyses, type RunSummary } from '../hints/hintService';
-import { CAUSE_BY_ASSET_PROBLEM } from '../hints/notCheckedCauses';
+import type { RunSummary } from '../hints/hintService';
 import type { RunContext } from '../hints/runTracker';
-import { diagnoseAsset } from '../review/assetDiagnosis';
+import { diagnoseFailedPhotos, saveEndedBatch } from './batchResults';
 import { createBatchRunner } from './batchRunner';
 import type { CloudContext } from './cloudContext';
+import { selectConsentedUploads, type CloudPlan } from './cloudPlan';
 
 /** The steps of one project's cloud analysis. Its batches are in SQLite until they have ended. */
 interface CloudRunSteps {
-  enqueueBatches(projectId: string, photoIds: readonly string[]): Promise<void>;
+  enqueueBatches(projectId: string, plan: CloudPlan): Promise<void>;
   executeRun(runContext: RunContext): Promise<RunSummary>;
-  /** Keeps what the server has measured, if it is reachable, and queues the other cancellations. */
-  cancelRun(projectId: string): Promise<void>;
+  /** Also cancels the batches that have not ended. */
+  endRun(projectId: string): Promise<RunSummary>;
 }
 
-export function createCloudRunSteps(context: CloudContext): CloudRunSteps {
-  const { aiApi, database, hints, platform } = context;
+/** `flushCancellations` must not reject, so that a run can end offline. */
+export function createCloudRunSteps(
+  context: CloudContext,
+  flushCancellations: () => Promise<void>,
+): CloudRunSteps {
+  const { database, hints, platform } = context;
   const runBatch = createBatchRunner(context);
-
-  async function diagnoseFailedPhotos(photoIds: readonly string[]): Promise<PhotoAnalysis[]> {
-    const analyses: PhotoAnalysis[] = [];
-    for (const { id, assetId } of await listPhotosById(database, photoIds)) {
-      const problem = await diagnoseAsset(platform.photoLibrary, assetId);
-      analyses.push({ photoId: id, notCheckedCause: CAUSE_BY_ASSET_PROBLEM[problem] });
-    }
-    return analyses;
-  }
-
-  async function saveEndedBatch(projectId: string, run: AiRun): Promise<void> {
-    // A cancelled run also lists the photos that it never attempted as failed.
-    const failures =
-      run.status === 'completed' ? await diagnoseFailedPhotos(run.failedPhotoIds) : [];
-    const successes = run.hints.map(({ photoId, measurements }) => ({ photoId, measurements }));
-    await database.runTransaction(async (transaction) => {
-      await saveAnalyses(transaction, { projectId, source: 'cloud' }, [...successes, ...failures]);
-      await deleteCloudBatch(transaction, run.runId);
-    });
-  }
 
   /** Returns early when the server has cancelled a batch, as it does after a day of inactivity. */
   async function runBatches(runContext: RunContext): Promise<void> {
@@ -61,27 +42,33 @@ export function createCloudRunSteps(context: CloudContext): CloudRunSteps {
     for (const batch of batches) {
       queuedCount -= batch.photoIds.length;
       const run = await runBatch(batch, { ...runContext, totalCount, queuedCount });
-      await saveEndedBatch(projectId, run);
+      const failures = await diagnoseFailedPhotos(context, batch, run);
+      await saveEndedBatch(context, projectId, run, failures);
       if (run.status === 'cancelled') {
         return;
       }
-      await hints.updateHints(projectId);
     }
   }
 
   async function endRun(projectId: string): Promise<RunSummary> {
+    // Commit before any request, so that a restart cannot resume the uploads of a stopped run.
     await database.runTransaction((transaction) => queueBatchCancellations(transaction, projectId));
+    await flushCancellations();
     return hints.endRun({ projectId, source: 'cloud' });
   }
 
   return {
-    enqueueBatches: (projectId, photoIds) =>
+    endRun,
+
+    enqueueBatches: (projectId, plan) =>
       database.runTransaction(async (transaction) => {
         await insertAnalysisRun(transaction, { projectId, source: 'cloud' });
-        for (let index = 0; index < photoIds.length; index += MAX_AI_PHOTOS_PER_RUN) {
+        for (let index = 0; index < plan.photoIds.length; index += MAX_AI_PHOTOS_PER_RUN) {
+          const photoIds = plan.photoIds.slice(index, index + MAX_AI_PHOTOS_PER_RUN);
           await insertCloudBatch(transaction, projectId, {
             id: platform.createUuid(),
-            photoIds: photoIds.slice(index, index + MAX_AI_PHOTOS_PER_RUN),
+            photoIds,
+            uploadPhotoIds: selectConsentedUploads(plan, photoIds),
           });
         }
       }),
@@ -96,15 +83,6 @@ export function createCloudRunSteps(context: CloudContext): CloudRunSteps {
         }
       }
       return endRun(runContext.projectId);
-    },
-
-    async cancelRun(projectId) {
-      const [currentBatch] = await listCloudBatches(database, projectId);
-      const run = currentBatch && (await aiApi.cancelRun(currentBatch.id).catch(() => null));
-      if (run) {
-        await saveEndedBatch(projectId, run);
-      }
-      await endRun(projectId);
     },
   };
 }

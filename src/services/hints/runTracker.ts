@@ -33,7 +33,7 @@ export interface RunTracker {
     executeRun: (context: RunContext) => Promise<RunSummary>,
   ): Promise<void>;
   /** Aborts the project's run, waits until it has settled, and then calls `cleanUp`. */
-  stopRun(projectId: string, cleanUp?: () => Promise<void>): Promise<void>;
+  stopRun(projectId: string, cleanUp?: () => Promise<unknown>): Promise<void>;
 }
 
 export function getRunProgress(run: RunState | undefined): RunProgress | null {

@@ -6,12 +6,6 @@ export interface SimilarGroup {
   photos: [Photo, Photo, ...Photo[]];
 }
 
-/** The two frames that Compare shows. */
-export interface FramePair {
-  photoIds: readonly [string, string];
-  chosenPhotoId: string;
-}
-
 function compareRanks(left: Photo, right: Photo): number {
   return (left.hint?.rankInGroup ?? 0) - (right.hint?.rankInGroup ?? 0);
 }
@@ -22,7 +16,9 @@ export function listSimilarGroups(photos: readonly Photo[]): SimilarGroup[] {
   for (const photo of photos) {
     const groupId = photo.hint?.similarGroup;
     if (groupId) {
-      photosByGroupId.set(groupId, [...(photosByGroupId.get(groupId) ?? []), photo]);
+      const groupPhotos = photosByGroupId.get(groupId) ?? [];
+      groupPhotos.push(photo);
+      photosByGroupId.set(groupId, groupPhotos);
     }
   }
   return [...photosByGroupId].flatMap(([id, groupPhotos]): SimilarGroup[] => {
@@ -44,28 +40,4 @@ export function createGroupDecisions(
     photoId: id,
     decision: keptPhotoIds.includes(id) ? 'keep' : 'skip',
   }));
-}
-
-/** Shows the best frame first. The host's earlier decisions outrank it as the chosen frame. */
-export function createFramePair({ photos }: SimilarGroup): FramePair {
-  const [best, runnerUp] = photos;
-  const chosen =
-    photos.find((photo) => photo.decision === 'keep') ??
-    photos.find((photo) => photo.decision === 'undecided') ??
-    best;
-  return {
-    photoIds: [best.id, chosen === best ? runnerUp.id : chosen.id],
-    chosenPhotoId: chosen.id,
-  };
-}
-
-/** A shown photo becomes the chosen one. Any other replaces the frame that is not chosen. */
-export function selectFrame({ photoIds, chosenPhotoId }: FramePair, photoId: string): FramePair {
-  if (photoIds.includes(photoId)) {
-    return { photoIds, chosenPhotoId: photoId };
-  }
-  return {
-    photoIds: photoIds[0] === chosenPhotoId ? [chosenPhotoId, photoId] : [photoId, chosenPhotoId],
-    chosenPhotoId,
-  };
 }

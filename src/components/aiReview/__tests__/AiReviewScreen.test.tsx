@@ -36,7 +36,7 @@ async function renderCloudOption(planOverrides: Partial<CloudPlan> = {}) {
   const quota = { remainingCount: 0, resetsAt: Date.now() + 5 * HOUR_MS };
   const plan = {
     photoIds: app.photoIds,
-    uploadCount: 2,
+    uploadPhotoIds: app.photoIds,
     deferredCount: 0,
     quota,
     ...planOverrides,
@@ -44,6 +44,7 @@ async function renderCloudOption(planOverrides: Partial<CloudPlan> = {}) {
   fireEvent.press(screen.getByRole('radio', { name: /^Cloud/ }));
   return {
     ...app,
+    plan,
     planAnalysis: jest.spyOn(cloudAnalysis, 'planAnalysis').mockResolvedValue(plan),
     startAnalysis: jest.spyOn(cloudAnalysis, 'startAnalysis').mockResolvedValue(),
   };
@@ -126,12 +127,12 @@ describe('cloud', () => {
   });
 
   test('starts after consent', async () => {
-    const { startAnalysis, projectId, photoIds } = await renderCloudOption();
+    const { startAnalysis, projectId, plan } = await renderCloudOption();
     await pressButton('Check 2 photos in the cloud');
 
     await pressButton('Upload and check');
 
-    expect(startAnalysis).toHaveBeenCalledWith(projectId, photoIds);
+    expect(startAnalysis).toHaveBeenCalledWith(projectId, plan);
   });
 
   test('starts nothing when the consent sheet is closed', async () => {
@@ -143,8 +144,22 @@ describe('cloud', () => {
     expect(startAnalysis).not.toHaveBeenCalled();
   });
 
+  test('keeps the consent sheet open when an on-device run finishes', async () => {
+    const { services, projectId } = await renderCloudOption();
+    await pressButton('Check 2 photos in the cloud');
+
+    await act(() =>
+      Promise.all([
+        services.deviceAnalysis.runAnalysis(projectId),
+        jest.advanceTimersByTimeAsync(100),
+      ]),
+    );
+
+    expect(screen.getByRole('button', { name: 'Upload and check' })).toBeOnTheScreen();
+  });
+
   test('separates uploaded from reused previews in the consent sheet', async () => {
-    await renderCloudOption({ uploadCount: 1 });
+    await renderCloudOption({ uploadPhotoIds: ['photo-1'] });
 
     await pressButton('Check 2 photos in the cloud');
 
@@ -153,7 +168,7 @@ describe('cloud', () => {
   });
 
   test('states the remaining quota and its reset time when none is left', async () => {
-    await renderCloudOption({ photoIds: [], uploadCount: 0, deferredCount: 2 });
+    await renderCloudOption({ photoIds: [], uploadPhotoIds: [], deferredCount: 2 });
 
     await pressButton('Check 2 photos in the cloud');
 

@@ -10,7 +10,7 @@ describe('planAnalysis', () => {
     const { shareProject, photoIds, planAnalysis } = await createCloudFixture(server, 3);
     await shareProject({ photoIds: photoIds.slice(0, 2) });
 
-    expect(await planAnalysis()).toMatchObject({ photoIds, uploadCount: 1 });
+    expect(await planAnalysis()).toMatchObject({ photoIds, uploadPhotoIds: [photoIds[2]] });
   });
 
   test('counts every preview when the share is revoked', async () => {
@@ -18,7 +18,7 @@ describe('planAnalysis', () => {
     await shareProject();
     await sharing.revokeShare(projectId);
 
-    expect(await planAnalysis()).toMatchObject({ uploadCount: 2 });
+    expect((await planAnalysis()).uploadPhotoIds).toHaveLength(2);
   });
 
   test('counts every preview when the host has signed out', async () => {
@@ -26,7 +26,7 @@ describe('planAnalysis', () => {
     await shareProject();
     await session.signOut();
 
-    expect(await planAnalysis()).toMatchObject({ uploadCount: 2 });
+    expect((await planAnalysis()).uploadPhotoIds).toHaveLength(2);
   });
 
   test('defers the photos beyond the quota', async () => {
@@ -117,11 +117,43 @@ describe('startAnalysis', () => {
   });
 
   test('is interrupted with the remaining quota on a 429', async () => {
-    const { reduceQuota, runAnalysis, getRunState } = await createCloudFixture(server);
+    const { planAnalysis, reduceQuota, runAnalysis, getRunState } =
+      await createCloudFixture(server);
+    const plan = await planAnalysis();
     await reduceQuota(1);
 
-    await runAnalysis();
+    await runAnalysis(plan);
 
     expect(getRunState()).toMatchObject({ error: { quota: { remainingCount: 1 } } });
+  });
+});
+
+describe('when the share closes after consent', () => {
+  /** The consent covers two reused previews and one upload. */
+  async function runAfterRevocation() {
+    const fixture = await createCloudFixture(server, 3);
+    await fixture.shareProject({ photoIds: fixture.photoIds.slice(0, 2) });
+    const plan = await fixture.planAnalysis();
+    await fixture.sharing.revokeShare(fixture.projectId);
+    await fixture.runAnalysis(plan);
+    return fixture;
+  }
+
+  test('uploads only the consented preview', async () => {
+    const { countRequests } = await runAfterRevocation();
+
+    expect(countRequests('PUT', /^\/ai\//)).toBe(1);
+  });
+
+  test('refunds the photos whose previews were to be reused', async () => {
+    const { fetchRemainingCount } = await runAfterRevocation();
+
+    expect(await fetchRemainingCount()).toBe(1999);
+  });
+
+  test('reports no photo as unreadable', async () => {
+    const { listStorePhotos } = await runAfterRevocation();
+
+    expect(listStorePhotos().map((photo) => photo.notCheckedCause)).toEqual([null, null, null]);
   });
 });

@@ -5,6 +5,8 @@ import { expect, onTestFinished } from 'vitest';
 import { createAiApi } from '@/api/aiApi';
 import { listPhotos } from '@/store/projectStore';
 
+import type { CloudPlan } from '../cloudPlan';
+
 export const POLL_OPTIONS = { timeout: 30_000 };
 
 /** A signed-in host who has redeemed an access code. `server` must have no worker. */
@@ -15,7 +17,9 @@ export async function createCloudFixture(server: DevServer, photoCount = 2) {
   const aiApi = createAiApi(host.apiClient, host.pro.runWithToken);
   const earlierRequestCount = server.listRequests().length;
   const getRunState = () => cloudAnalysis.store.getState()[projectId];
-  const startAnalysis = () => cloudAnalysis.startAnalysis(projectId, photoIds);
+  const planAnalysis = () => cloudAnalysis.planAnalysis(projectId, photoIds);
+  const startAnalysis = async (plan?: CloudPlan) =>
+    cloudAnalysis.startAnalysis(projectId, plan ?? (await planAnalysis()));
   onTestFinished(() => cloudAnalysis.stopAnalysis(projectId));
 
   /** Runs the server's jobs until the run of `service` is no longer `running`. */
@@ -32,10 +36,10 @@ export async function createCloudFixture(server: DevServer, photoCount = 2) {
     ...host,
     aiApi,
     getRunState,
+    planAnalysis,
     startAnalysis,
     waitForRunEnd,
     listStorePhotos: () => listPhotos(host.store.getState()),
-    planAnalysis: () => cloudAnalysis.planAnalysis(projectId, photoIds),
     fetchRemainingCount: async () => (await aiApi.fetchQuota()).remainingCount,
 
     countRequests: (method: string, path: RegExp) =>
@@ -44,8 +48,8 @@ export async function createCloudFixture(server: DevServer, photoCount = 2) {
         .slice(earlierRequestCount)
         .filter((request) => request.method === method && path.test(request.path)).length,
 
-    async runAnalysis() {
-      await startAnalysis();
+    async runAnalysis(plan?: CloudPlan) {
+      await startAnalysis(plan);
       await waitForRunEnd();
     },
 

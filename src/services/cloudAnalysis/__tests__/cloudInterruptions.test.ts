@@ -98,6 +98,20 @@ describe('stopAnalysis', () => {
     ]);
   });
 
+  test('applies the charged measurements once a queued cancellation is sent', async () => {
+    const { cloudAnalysis, platform, projectId, listStorePhotos } =
+      await createInterruptedRun(FAILED_UPLOAD_END);
+    await server.runPendingJobs();
+    platform.networkMonitor.setValue(false);
+    await cloudAnalysis.stopAnalysis(projectId);
+    onTestFinished(cloudAnalysis.startBackgroundWork());
+
+    platform.networkMonitor.setValue(true);
+
+    const hint = { source: 'cloud' };
+    await expect.poll(listStorePhotos, POLL_OPTIONS).toMatchObject([{ hint }, { hint }]);
+  });
+
   test('retries a cancellation that failed', async () => {
     const { uploadPreviews, cloudAnalysis, projectId, fetchRemainingCount } =
       await createCloudFixture(server);
