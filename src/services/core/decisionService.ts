@@ -2,11 +2,16 @@ import type { Database } from '@/database/database';
 import { insertHistoryEvents, type HistoryEvent } from '@/database/historyEventRepository';
 import { listPhotosById, updateDecisions, type DecisionChange } from '@/database/photoRepository';
 import { updateProjectTimestamp } from '@/database/projectRepository';
-import { getPhoto, replacePhotos, type ProjectStore } from '@/store/projectStore';
+import {
+  getPhoto,
+  replacePhotos,
+  type ProjectState,
+  type ProjectStore,
+} from '@/store/projectStore';
 
 /**
  * Both methods update the store synchronously and then write to SQLite. When the write fails, they
- * restore the stored decisions and reject.
+ * restore the stored decisions and the undo steps, and reject.
  */
 export interface DecisionService {
   /** Records `changes`, which must have distinct photo ids, as one undo step. */
@@ -20,6 +25,24 @@ function setDecisions(store: ProjectStore, changes: readonly DecisionChange[]): 
     store,
     changes.map(({ photoId, decision }) => ({ ...getPhoto(state, photoId), decision })),
   );
+}
+
+/** When `writeChanges` fails, restores the previous `lastUndoStep` unless a later call replaced it. */
+async function writeWithUndoStep(
+  store: ProjectStore,
+  lastUndoStep: ProjectState['lastUndoStep'],
+  writeChanges: () => Promise<void>,
+): Promise<void> {
+  const replacedStep = store.getState().lastUndoStep;
+  store.setState({ lastUndoStep });
+  try {
+    await writeChanges();
+  } catch (error) {
+    if (store.getState().lastUndoStep === lastUndoStep) {
+      store.setState({ lastUndoStep: replacedStep });
+    }
+    throw error;
+  }
 }
 
 export function createDecisionService(database: Database, getTime: () => number): DecisionService {
@@ -69,15 +92,17 @@ export function createDecisionService(database: Database, getTime: () => number)
         photoId,
         decision: getPhoto(state, photoId).decision,
       }));
-      store.setState({ lastUndoStep: { inverseChanges, previousStep: state.lastUndoStep } });
-      await saveDecisions(store, changes, { isUndo: false });
+      await writeWithUndoStep(store, { inverseChanges, previousStep: state.lastUndoStep }, () =>
+        saveDecisions(store, changes, { isUndo: false }),
+      );
     },
 
     async undoLastStep(store) {
       const { lastUndoStep } = store.getState();
       if (lastUndoStep) {
-        store.setState({ lastUndoStep: lastUndoStep.previousStep });
-        await saveDecisions(store, lastUndoStep.inverseChanges, { isUndo: true });
+        await writeWithUndoStep(store, lastUndoStep.previousStep, () =>
+          saveDecisions(store, lastUndoStep.inverseChanges, { isUndo: true }),
+        );
       }
     },
   };

@@ -56,6 +56,15 @@ describe('applyDecisions', () => {
     expect(store.getState().filterCounts.undecided).toBe(3);
   });
 
+  it('adds no undo step when the write fails', async () => {
+    const { decisions, store, changes, database } = await createFixture();
+    vi.spyOn(database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await expect(decisions.applyDecisions(store, changes)).rejects.toThrow('SQLITE_FULL');
+
+    expect(store.getState().lastUndoStep).toBeNull();
+  });
+
   it('is not reverted by a refresh that read the row first', async () => {
     const { decisions, store, changes, projectStores, projectId, photoIds } = await createFixture();
 
@@ -76,6 +85,18 @@ describe('undoLastStep', () => {
     await decisions.undoLastStep(store);
 
     expect(await listStoredDecisions()).toEqual(['undecided', 'undecided', 'undecided']);
+  });
+
+  it('reverts the same step when it is retried after a failed write', async () => {
+    const { decisions, store, changes, database, listStoredDecisions } = await createFixture();
+    await decisions.applyDecisions(store, [changes[0]]);
+    await decisions.applyDecisions(store, [changes[1]]);
+    vi.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await expect(decisions.undoLastStep(store)).rejects.toThrow('SQLITE_FULL');
+
+    await decisions.undoLastStep(store);
+
+    expect(await listStoredDecisions()).toEqual(['keep', 'undecided', 'undecided']);
   });
 
   it('restores the decision of the previous step', async () => {
