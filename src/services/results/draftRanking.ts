@@ -45,6 +45,11 @@ function computeHintScore(hint: PhotoHint | null): number {
   return SUGGESTION_SCORES[hint.suggestion] + faceScore - BLUR_WEIGHT * hint.blurScore;
 }
 
+/** `softer_than_best` only compares frames, and the host may have skipped the best one. */
+function hasDefect({ suggestion, reason, blurScore }: PhotoHint): boolean {
+  return isBlurry(blurScore) || (suggestion === 'skip' && reason !== 'softer_than_best');
+}
+
 function getTier(voteClass: VoteClass, hint: PhotoHint | null): number {
   if (voteClass === 'favorites') {
     return TIERS.favorite;
@@ -52,8 +57,7 @@ function getTier(voteClass: VoteClass, hint: PhotoHint | null): number {
   if (voteClass === 'mostlySkipped') {
     return TIERS.mostlySkipped;
   }
-  const isFlagged = hint !== null && (hint.suggestion === 'skip' || isBlurry(hint.blurScore));
-  return isFlagged ? TIERS.flagged : TIERS.neutral;
+  return hint !== null && hasDefect(hint) ? TIERS.flagged : TIERS.neutral;
 }
 
 function createCandidate(photo: DraftPhoto, reviewerCount: number): Candidate {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import type { Photo } from '@/database/photoRepository';
+import type { Photo, PhotoHint } from '@/database/photoRepository';
 
 import { createDraft, listAdjustedChanges } from '../draft';
 import { createHint, createPhotos, createVotes } from './testPhotos';
@@ -95,6 +95,18 @@ describe('above the target', () => {
     ]);
 
     expect(changedIds).toEqual(['p1']);
+  });
+
+  it('does not flag the frame that the host preferred to the sharpest one', () => {
+    const hint: PhotoHint = { ...GROUP_HINT, suggestion: 'skip', reason: 'softer_than_best' };
+
+    const changedIds = listChangedIds(1, [
+      { hint: BEST_FRAME_HINT, decision: 'skip' },
+      { ...createVotes(5, 3), hint, decision: 'keep' },
+      { ...createVotes(3, 5), decision: 'keep' },
+    ]);
+
+    expect(changedIds).toEqual(['p2']);
   });
 
   it.each([
