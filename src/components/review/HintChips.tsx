@@ -8,7 +8,11 @@ import { useTranslation } from '@/i18n';
 
 import { DetailChipButton } from './DetailChipButton';
 
-export function HintChips({ photo }: { photo: Photo }): ReactNode {
+export function HintChips({
+  photo,
+}: {
+  photo: Pick<Photo, 'hint' | 'notCheckedCause'>;
+}): ReactNode {
   const { t } = useTranslation();
   const openRoute = useOpenProjectRoute();
   if (photo.notCheckedCause) {

@@ -1,11 +1,13 @@
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { PhotoSuggestion } from '@/components/hints/PhotoSuggestion';
 import { Badge } from '@/components/ui';
 import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
-import { usePhoto } from '@/hooks/useProjectStore';
+import { useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
+import { getPhoto } from '@/store/projectStore';
 import { SIZES, SPACING } from '@/theme';
 
 import { DetailChipButton } from './DetailChipButton';
@@ -18,11 +20,16 @@ const CHIP_GAP = 6;
 const DetailChips = memo(function DetailChips({ photoId }: { photoId: string }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const openRoute = useOpenProjectRoute();
-  const photo = usePhoto(photoId);
+  // Omits `decision`, so that deciding does not render the chips of the photo that is leaving.
+  const photo = useProjectState(
+    useShallow((state) => {
+      const { decision, ...details } = getPhoto(state, photoId);
+      return details;
+    }),
+  );
 
   return (
     <>
-      {photo.hint && <PhotoSuggestion hint={photo.hint} />}
       <View style={styles.hintArea}>
         <ScrollView
           horizontal
@@ -49,15 +56,18 @@ const DetailChips = memo(function DetailChips({ photoId }: { photoId: string }):
 });
 
 /**
- * Keeps its height when it is empty, so that the photo does not move when hints or votes arrive. The
- * chips follow the photo in a deferred render.
+ * The chip row keeps its height when it is empty, so that the photo does not move when votes arrive.
+ * The chips follow the photo in a deferred render.
  */
 export function PhotoDetails({ photoId }: { photoId: string }): ReactNode {
   const deferredPhotoId = useDeferredValue<string | null>(photoId, null);
   return (
-    <View style={styles.details}>
-      {deferredPhotoId !== null && <DetailChips photoId={deferredPhotoId} />}
-    </View>
+    <>
+      <PhotoSuggestion photoId={photoId} />
+      <View style={styles.details}>
+        {deferredPhotoId !== null && <DetailChips photoId={deferredPhotoId} />}
+      </View>
+    </>
   );
 }
 
