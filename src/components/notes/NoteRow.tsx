@@ -28,7 +28,7 @@ export function NoteRow({
     <Animated.View entering={FadeIn} style={styles.row}>
       <Avatar name={authorName} size={32} />
       <View style={styles.texts}>
-        <View style={styles.byline}>
+        <View style={[styles.byline, onDelete && styles.bylineBesideButton]}>
           <Text variant="small" weight="semibold" numberOfLines={1} style={styles.author}>
             {authorName}
           </Text>
@@ -64,14 +64,16 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  bylineBesideButton: { marginRight: SPACING.xxxl },
   author: { flexShrink: 1 },
   time: { flexShrink: 0 },
   deleteButton: {
+    position: 'absolute',
+    top: -SPACING.md,
+    right: -SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
-    marginHorizontal: -SPACING.md,
-    marginTop: -SPACING.md,
   },
 });

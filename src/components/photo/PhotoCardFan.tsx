@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CardFanArt, IconCircle, type IconName } from '@/components/ui';
-import { createThemedStyles, FLOATING_SHADOW, RADII, SPACING } from '@/theme';
+import { ART_COLORS, createThemedStyles, FLOATING_SHADOW, RADII, SPACING } from '@/theme';
 
 const CARD_HEIGHT_FRACTION = 0.27;
 const CARD_ASPECT_RATIO = 3 / 4;
 
 /** From the back of the fan to its front. `side` is -1 for the left card and 1 for the right one. */
 const CARD_SLOTS = [
-  { photoIndex: 1, side: -1 },
-  { photoIndex: 2, side: 1 },
-  { photoIndex: 0, side: 0 },
+  { photoIndex: 1, side: -1, backgroundColor: ART_COLORS.leftCard.fill },
+  { photoIndex: 2, side: 1, backgroundColor: ART_COLORS.rightCard.fill },
+  { photoIndex: 0, side: 0, backgroundColor: ART_COLORS.frame },
 ];
 
 interface PhotoCardFanProps {
@@ -40,7 +40,7 @@ export function PhotoCardFan({
   }
   return (
     <View aria-hidden style={[styles.fan, { height }]}>
-      {CARD_SLOTS.map(({ photoIndex, side }) => {
+      {CARD_SLOTS.map(({ photoIndex, side, backgroundColor }) => {
         const photoId = photoIds[photoIndex];
         const transform = [
           { translateX: (side * width) / 2 },
@@ -48,7 +48,7 @@ export function PhotoCardFan({
           { scale: side === 0 ? 1 : 0.8 },
         ];
         return (
-          <View key={side} style={[styles.card, { width, height, transform }]}>
+          <View key={side} style={[styles.card, { width, height, backgroundColor, transform }]}>
             {photoId !== undefined && renderImage(photoId)}
           </View>
         );
@@ -68,7 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.onDarkOverlay,
     borderRadius: RADII.cover,
-    backgroundColor: colors.fill,
     boxShadow: FLOATING_SHADOW,
   },
   icon: { position: 'absolute', bottom: -SPACING.xl },

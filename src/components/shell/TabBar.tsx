@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { BottomFade } from '@/components/ui/BottomFade';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { useTabBarOffset } from '@/hooks/useTabBarLayout';
@@ -71,7 +72,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   }
 
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <BottomFade top={0} height={SIZES.tabBar + bottom} />
       <View role="tablist" style={styles.pill}>
         {TABS.map((tab) => (
           <TabItem
@@ -97,10 +99,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   bar: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
   pill: {

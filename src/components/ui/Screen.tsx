@@ -1,12 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastClearance } from '@/hooks/useToastClearance';
-import { createThemedStyles, SCREEN_MARGIN, SPACING, useTheme } from '@/theme';
+import { createThemedStyles, SCREEN_MARGIN, SPACING } from '@/theme';
 
+import { BottomFade } from './BottomFade';
+
+/** Also the height of the fade above the footer, which therefore covers no content at the end. */
 const SCROLL_END_PADDING = SPACING.lg;
 
 interface ScreenProps {
@@ -21,13 +23,6 @@ interface ScreenProps {
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-/** Fades the content that scrolls under the footer. At the end it covers only padding. */
-function FooterFade(): ReactNode {
-  const styles = useStyles();
-  const { background } = useTheme().colors;
-  return <LinearGradient colors={[`${background}00`, background]} style={styles.footerFade} />;
 }
 
 /** The root of every route. It owns the background and the safe-area insets. */
@@ -84,7 +79,7 @@ export function Screen({
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerInset }]}
           >
-            {isScrollable && <FooterFade />}
+            {isScrollable && <BottomFade top={-SCROLL_END_PADDING} height={SCROLL_END_PADDING} />}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -107,13 +102,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,
     backgroundColor: colors.background,
-  },
-  footerFade: {
-    position: 'absolute',
-    top: -SCROLL_END_PADDING,
-    left: 0,
-    right: 0,
-    height: SCROLL_END_PADDING,
-    pointerEvents: 'none',
   },
 }));

@@ -159,6 +159,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginRight: -10,
     marginBottom: SPACING.sm,
   },
-  title: { flex: 1, fontSize: 20, lineHeight: 26 },
+  title: { flex: 1, paddingVertical: SPACING.sm, fontSize: 20, lineHeight: 26 },
   body: { gap: SPACING.lg },
 }));
