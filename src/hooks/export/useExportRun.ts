@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from '@/i18n';
 import type { ExportFormat, ExportProgress } from '@/services/export/exportJob';
 import type { ExportResult } from '@/services/export/exportService';
-import { createRemainingTimeEstimator } from '@/services/hints/remainingTime';
+import { createRemainingTimeEstimator } from '@/services/tasks/remainingTime';
 
 import { useProjectStore } from '../useProjectStore';
 import { useServices } from '../useServices';

@@ -3,11 +3,11 @@
 
 const IOS_PREFIX = 'ph://';
 
-export function toIosAssetId(localIdentifier: string): string {
+export function convertToIosAssetId(localIdentifier: string): string {
   return `${IOS_PREFIX}${localIdentifier}`;
 }
 
-export function toLegacyAssetId(assetId: string): string {
+export function convertToLegacyAssetId(assetId: string): string {
   return assetId.startsWith(IOS_PREFIX)
     ? assetId.slice(IOS_PREFIX.length)
     : assetId.slice(assetId.lastIndexOf('/') + 1);

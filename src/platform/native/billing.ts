@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 
 import type { Billing, Receipt } from '@/platform';
 
-import { purchaseProduct, STORE, toReceipt } from './storePurchase';
+import { purchaseProduct, STORE, convertToReceipt } from './storePurchase';
 
 /** Google Play can drop the connection at any time. An open connection is reused. */
 async function connectToStore(): Promise<void> {
@@ -20,8 +20,8 @@ async function connectToStore(): Promise<void> {
   }
 }
 
-function toReceipts(purchases: Purchase[]): Receipt[] {
-  return purchases.map(toReceipt).filter((receipt) => receipt !== null);
+function convertToReceipts(purchases: Purchase[]): Receipt[] {
+  return purchases.map(convertToReceipt).filter((receipt) => receipt !== null);
 }
 
 function isAcknowledged(purchase: Purchase): boolean {
@@ -51,9 +51,9 @@ export function createBilling(): Billing {
     async restore() {
       await connectToStore();
       await restorePurchases();
-      return toReceipts(await getAvailablePurchases());
+      return convertToReceipts(await getAvailablePurchases());
     },
-    listUnfinishedReceipts: async () => toReceipts(await listUnfinishedPurchases()),
+    listUnfinishedReceipts: async () => convertToReceipts(await listUnfinishedPurchases()),
     async finishTransaction(receipt) {
       // An iOS `purchaseToken` is a signed document, not a stable id, so match by product.
       const purchases = await listUnfinishedPurchases();

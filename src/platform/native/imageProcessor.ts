@@ -72,7 +72,7 @@ async function saveFlattenedJpeg(
   return saveJpegOnWhite(pngUri, quality).finally(() => deleteUri(pngUri));
 }
 
-function toPixelImage({ buffer, width, height, pixelFormat }: RawPixelData): PixelImage {
+function convertToPixelImage({ buffer, width, height, pixelFormat }: RawPixelData): PixelImage {
   const data = new Uint8Array(buffer);
   switch (pixelFormat) {
     case 'RGBA':
@@ -94,7 +94,7 @@ async function readPixels(image: ImageRef, size: ImageSize): Promise<PixelImage>
   const uri = await saveTemporaryJpeg(image, size, ANALYSIS_JPEG_QUALITY);
   try {
     const bitmap = await Images.loadFromFileAsync(uri);
-    return toPixelImage(await bitmap.toRawPixelDataAsync().finally(() => bitmap.dispose()));
+    return convertToPixelImage(await bitmap.toRawPixelDataAsync().finally(() => bitmap.dispose()));
   } finally {
     // iOS decodes lazily, so the file must exist until the pixels have been read.
     deleteUri(uri);

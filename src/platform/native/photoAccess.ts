@@ -9,12 +9,14 @@ type PhotoAccess = Pick<
 
 const IS_WRITE_ONLY = false;
 
-function toLibraryPermission(response: MediaLibrary.PermissionResponse): LibraryPermission {
+function convertToLibraryPermission(response: MediaLibrary.PermissionResponse): LibraryPermission {
   return response.accessPrivileges === 'limited' ? 'limited' : response.status;
 }
 
 export async function getPermission(): Promise<LibraryPermission> {
-  return toLibraryPermission(await MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, ['photo']));
+  return convertToLibraryPermission(
+    await MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, ['photo']),
+  );
 }
 
 /** Permission and change events belong together: observing the library requires the permission. */
@@ -45,7 +47,7 @@ export function createPhotoAccess(): PhotoAccess {
     getPermission,
     async requestPermission() {
       const response = await MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, ['photo']);
-      const permission = toLibraryPermission(response);
+      const permission = convertToLibraryPermission(response);
       startObserving(permission);
       return permission;
     },

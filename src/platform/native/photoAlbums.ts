@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { LibraryAlbum } from '@/platform';
 
-import { toLegacyAssetId } from './assetIds';
+import { convertToLegacyAssetId } from './assetIds';
 import { getPermission } from './photoAccess';
 
 const SHOULD_COPY_ASSETS = true;
@@ -13,7 +13,7 @@ const SHOULD_COPY_ASSETS = true;
 const MAX_DIRECTORY_NAME_CODE_POINTS = 60;
 
 /** An Android album is a directory. The media scanner skips one whose name starts with a dot. */
-function toDirectoryName(title: string): string {
+function convertToDirectoryName(title: string): string {
   const name = title.replace(/^\.|[\\/:*?"<>|\x00-\x1f\x7f]/g, '_');
   return [...name].slice(0, MAX_DIRECTORY_NAME_CODE_POINTS).join('');
 }
@@ -28,10 +28,10 @@ export async function listAlbums(): Promise<LibraryAlbum[]> {
 }
 
 export async function createAlbum(title: string, firstAssetId: string): Promise<LibraryAlbum> {
-  const albumName = Platform.OS === 'android' ? toDirectoryName(title) : title;
+  const albumName = Platform.OS === 'android' ? convertToDirectoryName(title) : title;
   const album = await createAlbumAsync(
     albumName,
-    toLegacyAssetId(firstAssetId),
+    convertToLegacyAssetId(firstAssetId),
     SHOULD_COPY_ASSETS,
   );
   return { id: album.id, title: album.title };
@@ -40,6 +40,6 @@ export async function createAlbum(title: string, firstAssetId: string): Promise<
 export async function addAssetsToAlbum(albumId: string, assetIds: string[]): Promise<void> {
   // Android waits for a media scanner callback, which never comes for an empty list.
   if (assetIds.length > 0) {
-    await addAssetsToAlbumAsync(assetIds.map(toLegacyAssetId), albumId, SHOULD_COPY_ASSETS);
+    await addAssetsToAlbumAsync(assetIds.map(convertToLegacyAssetId), albumId, SHOULD_COPY_ASSETS);
   }
 }

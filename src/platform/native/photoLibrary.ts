@@ -9,7 +9,7 @@ import { presentSystemPicker } from './systemPhotoPicker';
 
 const FALLBACK_FILENAME = 'photo.jpg';
 
-function toLibraryAsset(metadata: AssetMetadata): LibraryAsset {
+function convertToLibraryAsset(metadata: AssetMetadata): LibraryAsset {
   return {
     id: metadata.id,
     filename: metadata.filename ?? FALLBACK_FILENAME,
@@ -37,7 +37,7 @@ async function listAssets(assetQuery: AssetQuery): Promise<LibraryAsset[]> {
   if (takenBefore !== undefined) {
     query.lt(AssetField.CREATION_TIME, takenBefore);
   }
-  return (await query.exeForMetadata()).map(toLibraryAsset);
+  return (await query.exeForMetadata()).map(convertToLibraryAsset);
 }
 
 async function getAvailability(assetId: string): Promise<AssetAvailability> {

@@ -27,7 +27,11 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, UnpaidStatus>> = {
 };
 
 /** Returns null until the purchase is paid. */
-export function toReceipt({ productId, purchaseState, purchaseToken }: Purchase): Receipt | null {
+export function convertToReceipt({
+  productId,
+  purchaseState,
+  purchaseToken,
+}: Purchase): Receipt | null {
   const isPaid = purchaseState === 'purchased';
   return isPaid && purchaseToken ? { store: STORE, productId, purchaseToken } : null;
 }
@@ -55,7 +59,7 @@ function waitForPurchase(productId: string): Promise<Purchase> {
 
 export async function purchaseProduct(productId: string): Promise<PurchaseResult> {
   try {
-    const receipt = toReceipt(await waitForPurchase(productId));
+    const receipt = convertToReceipt(await waitForPurchase(productId));
     return receipt ? { status: 'purchased', receipt } : { status: 'pending' };
   } catch (error) {
     const status = STATUS_BY_ERROR_CODE[(error as ExpoPurchaseError).code ?? ErrorCode.Unknown];

@@ -3,14 +3,14 @@ import { Asset } from 'expo-media-library';
 
 import type { LibraryAsset, SystemPickerResult } from '@/platform';
 
-import { toIosAssetId } from './assetIds';
+import { convertToIosAssetId } from './assetIds';
 import { deleteUri } from './filePaths';
 
 async function findLibraryAsset(pickedAsset: ImagePickerAsset): Promise<LibraryAsset | null> {
   if (!pickedAsset.assetId) {
     return null;
   }
-  const id = toIosAssetId(pickedAsset.assetId);
+  const id = convertToIosAssetId(pickedAsset.assetId);
   const asset = new Asset(id);
   try {
     const filename = await asset.getFilename();

@@ -3,10 +3,10 @@ import { getAiPreviewPath, type AiRun } from '@shortroll/contract';
 import type { CloudBatch } from '@/database/cloudBatchRepository';
 import { listPhotosById } from '@/database/photoRepository';
 
-import { rejectOnAbort, waitForDelay } from '../hints/abortableWaits';
-import { createRemainingTimeEstimator } from '../hints/remainingTime';
+import { rejectOnAbort, waitForDelay } from '../tasks/abortSignals';
 import type { RunContext, RunProgress } from '../hints/runTracker';
 import { createPreviewUploader } from '../previews/previewUploader';
+import { createRemainingTimeEstimator } from '../tasks/remainingTime';
 import { submitBatch } from './batchSubmission';
 import type { CloudContext } from './cloudContext';
 import { selectConsentedUploads } from './cloudPlan';

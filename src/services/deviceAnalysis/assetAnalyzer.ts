@@ -5,9 +5,9 @@ import type { AnalysisOutcome } from '@/database/photoAnalysisRepository';
 import type { DeviceStatusStore } from '@/store/deviceStatusStore';
 
 import type { CoreServices } from '../core/coreServices';
-import { rejectOnAbort } from '../hints/abortableWaits';
 import { CAUSE_BY_ASSET_PROBLEM } from '../hints/notCheckedCauses';
 import { diagnoseAsset } from '../review/assetDiagnosis';
+import { rejectOnAbort } from '../tasks/abortSignals';
 
 /** Rejects on abort, and when the cause is not the asset: no library access, or no face model. */
 type AnalyzeAsset = (assetId: string, signal: AbortSignal) => Promise<AnalysisOutcome>;

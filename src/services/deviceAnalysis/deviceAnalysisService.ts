@@ -13,10 +13,10 @@ import {
 } from '@/database/photoAnalysisRepository';
 
 import type { CoreServices } from '../core/coreServices';
-import { waitForDelay } from '../hints/abortableWaits';
 import { createHintService, saveAnalyses, type RunSummary } from '../hints/hintService';
-import { createRemainingTimeEstimator } from '../hints/remainingTime';
+import { waitForDelay } from '../tasks/abortSignals';
 import { createRunTracker, type RunContext, type RunStore } from '../hints/runTracker';
+import { createRemainingTimeEstimator } from '../tasks/remainingTime';
 import { createAssetAnalyzer } from './assetAnalyzer';
 
 /** Measures photos on the phone. It makes no network request. */

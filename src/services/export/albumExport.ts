@@ -9,15 +9,15 @@ import { listPhotosById } from '@/database/photoRepository';
 import type { LibraryAlbum } from '@/platform';
 
 import type { CoreServices } from '../core/coreServices';
+import { throwIfAborted } from '../tasks/abortSignals';
 import { listAbsentPhotos, listAlbumAssets } from './albumContents';
 import { assertDiskNotFull } from './deviceChecks';
-import {
-  throwIfAborted,
-  type AlbumExportOutput,
-  type ExportJob,
-  type ExportPhoto,
-  type Omission,
-  type OmissionReason,
+import type {
+  AlbumExportOutput,
+  ExportJob,
+  ExportPhoto,
+  Omission,
+  OmissionReason,
 } from './exportJob';
 import { findUnusedName, sanitizeStem } from './filenames';
 

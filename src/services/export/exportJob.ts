@@ -61,10 +61,3 @@ export interface AlbumExportOutput {
   addedCount: number;
   omissions: Omission[];
 }
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('signal was aborted');
-  }
-}

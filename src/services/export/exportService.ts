@@ -5,6 +5,7 @@ import type { FilePath } from '@/platform';
 import { listPhotos, type ProjectStore } from '@/store/projectStore';
 
 import type { CoreServices } from '../core/coreServices';
+import { throwIfAborted } from '../tasks/abortSignals';
 import { exportAlbum } from './albumExport';
 import { exportCsv } from './csvExport';
 import {
@@ -13,13 +14,12 @@ import {
   LibraryAccessError,
   OutOfSpaceError,
 } from './deviceChecks';
-import {
-  throwIfAborted,
-  type AlbumExportOutput,
-  type ExportFile,
-  type ExportFormat,
-  type ExportJob,
-  type FileExportOutput,
+import type {
+  AlbumExportOutput,
+  ExportFile,
+  ExportFormat,
+  ExportJob,
+  FileExportOutput,
 } from './exportJob';
 import { exportZip } from './zip/zipExport';
 

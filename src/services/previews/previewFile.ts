@@ -5,7 +5,7 @@ import type { DecodedImage, FilePath, ImageSize } from '@/platform';
 import type { DeviceStatus } from '@/store/deviceStatusStore';
 
 import type { CoreServices } from '../core/coreServices';
-import { rejectOnAbort } from '../hints/abortableWaits';
+import { rejectOnAbort } from '../tasks/abortSignals';
 
 export type PreviewDependencies = Pick<CoreServices, 'platform' | 'deviceStatus'>;
 

@@ -1,4 +1,4 @@
-import createLimiter from 'p-limit';
+import pLimit from 'p-limit';
 
 import { ApiError } from '@/api/apiError';
 import { uploadJpeg } from '@/api/fileUpload';
@@ -42,7 +42,7 @@ export function createPreviewUploader(
   temporaryDirectory: FilePath,
 ): PreviewUploader {
   const { platform } = dependencies;
-  const limitDecodes = createLimiter(MAX_CONCURRENT_DECODES);
+  const limitDecodes = pLimit(MAX_CONCURRENT_DECODES);
   const initialCleanup = platform.fileStore.deletePath(temporaryDirectory).catch(() => undefined);
 
   /** Returns false when the photo is unreadable or `request.signal` was aborted. */
@@ -98,7 +98,7 @@ export function createPreviewUploader(
       if (request.signal.aborted) {
         handleAbort();
       }
-      const limitPhotos = createLimiter(MAX_CONCURRENT_PHOTOS);
+      const limitPhotos = pLimit(MAX_CONCURRENT_PHOTOS);
       await Promise.all(
         request.photos.map((photo) => limitPhotos(() => processPhoto(photo).catch(stopUploads))),
       );

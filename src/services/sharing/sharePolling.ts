@@ -1,6 +1,6 @@
 import type { HostState } from '@shortroll/contract';
 import isDeepEqual from 'fast-deep-equal';
-import createLimiter from 'p-limit';
+import pLimit from 'p-limit';
 
 import { hasErrorCode } from '@/api/apiError';
 import { purgeShare } from '@/database/shareDeletionRepository';
@@ -86,7 +86,7 @@ export function createSharePolling(context: SharingContext): SharePolling {
       if (!account || !deviceStatus.getState().isOnline) {
         return;
       }
-      const limitRefreshes = createLimiter(MAX_CONCURRENT_REFRESHES);
+      const limitRefreshes = pLimit(MAX_CONCURRENT_REFRESHES);
       const shares = await listOpenShares(database, account.userId);
       await Promise.allSettled(
         shares.map((share) => limitRefreshes(() => poller.pollOnce(share.projectId))),

@@ -1,13 +1,7 @@
 import type { ByteReader, FileStore, PhotoLibrary } from '@/platform';
 
-import { rejectOnAbort } from '../../hints/abortableWaits';
-import {
-  throwIfAborted,
-  type ExportJob,
-  type ExportPhoto,
-  type Omission,
-  type OmissionReason,
-} from '../exportJob';
+import { rejectOnAbort, throwIfAborted } from '../../tasks/abortSignals';
+import type { ExportJob, ExportPhoto, Omission, OmissionReason } from '../exportJob';
 import { createEntryNameAllocator } from '../filenames';
 import { estimateZipByteCount, MAX_PART_BYTE_COUNT } from './zipParts';
 import type { ChunkListener } from './zipWriter';

@@ -1,12 +1,8 @@
 import type { FilePath } from '@/platform';
 
+import { throwIfAborted } from '../../tasks/abortSignals';
 import { assertFreeSpace } from '../deviceChecks';
-import {
-  throwIfAborted,
-  type ExportFile,
-  type ExportJob,
-  type FileExportOutput,
-} from '../exportJob';
+import type { ExportFile, ExportJob, FileExportOutput } from '../exportJob';
 import { sanitizeStem } from '../filenames';
 import {
   findOmissionReason,

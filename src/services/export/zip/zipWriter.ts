@@ -19,7 +19,7 @@ export interface ZipEntry {
 const MIN_ZIP_TIME = Date.UTC(1980, 0, 1);
 
 /** A ZIP timestamp is in local time, but jszip writes the UTC fields of the date. */
-function toZipDate(time: number): Date {
+function convertToZipDate(time: number): Date {
   const localTime = time - new Date(time).getTimezoneOffset() * millisecondsInMinute;
   return new Date(Math.max(localTime, MIN_ZIP_TIME));
 }
@@ -58,7 +58,7 @@ export async function writeZip(entries: readonly ZipEntry[], writer: ByteWriter)
   for (const { name, modifiedAt, readContent } of entries) {
     // Flushing here is the backpressure. Pausing jszip instead would make it drop input errors.
     const stream = createLazyStream((onChunk) => flushChunks().then(() => readContent(onChunk)));
-    zip.file(name, stream, { date: toZipDate(modifiedAt ?? Date.now()) });
+    zip.file(name, stream, { date: convertToZipDate(modifiedAt ?? Date.now()) });
   }
   await new Promise<void>((resolve, reject) => {
     zip

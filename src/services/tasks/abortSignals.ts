@@ -1,7 +1,18 @@
+function createAbortError(): Error {
+  return new Error('signal was aborted');
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw createAbortError();
+  }
+}
+
 /** Stops waiting for `work` when `signal` is aborted. `work` itself continues. */
 export function rejectOnAbort<Result>(work: Promise<Result>, signal: AbortSignal): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const handleAbort = (): void => reject(new Error('signal was aborted'));
+    const handleAbort = (): void => reject(createAbortError());
     signal.addEventListener('abort', handleAbort);
     if (signal.aborted) {
       handleAbort();
