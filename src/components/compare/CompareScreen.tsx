@@ -1,7 +1,7 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen, TopBar } from '@/components/ui';
+import { Screen, SwipeBackLock, TopBar } from '@/components/ui';
 import { useCompare } from '@/hooks/compare/useCompare';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
@@ -9,9 +9,6 @@ import { ForcedDarkTheme } from '@/theme';
 
 import { CompareSummary, NoGroupsMessage } from './CompareMessages';
 import { GroupView } from './GroupView';
-
-/** The swipe-back gesture would compete with panning a zoomed photo. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function CompareContent({ initialGroupId }: { initialGroupId: string | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +57,7 @@ export function CompareScreen(): ReactNode {
   const { group: groupId } = useLocalSearchParams<{ group?: string }>();
   return (
     <ForcedDarkTheme>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SwipeBackLock />
       <CompareContent key={groupId} initialGroupId={groupId} />
     </ForcedDarkTheme>
   );

@@ -1,33 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
-import { ProjectThumbnailImage } from '@/components/photo/ProjectThumbnailImage';
-import { Text, type IconName } from '@/components/ui';
+import { CenteredHeading } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme';
 
-export function ExportPhotoFan(props: { photoIds: readonly string[]; icon: IconName }): ReactNode {
-  return (
-    <PhotoCardFan
-      {...props}
-      renderImage={(photoId) => <ProjectThumbnailImage photoId={photoId} />}
-    />
-  );
-}
-
 export function ExportHeading({ title, message }: { title: string; message: string }): ReactNode {
   useAnnouncement(title);
-  return (
-    <View style={styles.texts}>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
-    </View>
-  );
+  return <CenteredHeading title={title} message={message} style={styles.heading} />;
 }
 
-const styles = StyleSheet.create({ texts: { gap: SPACING.sm, paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({ heading: { paddingHorizontal: SPACING.md } });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Dialog, ProgressBar, Screen, Text } from '@/components/ui';
-import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
+import { ProjectPhotoFan } from '@/components/photo/ProjectPhotoFan';
+import { Button, Card, Dialog, ProgressBar, Screen, ScreenWakeLock, Text } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/i18n';
 import type { ExportFormat, ExportProgress } from '@/services/export/exportJob';
 import { SPACING } from '@/theme';
 
-import { ExportHeading, ExportPhotoFan } from './ExportHeading';
+import { ExportHeading } from './ExportHeading';
 import { ExportTopBar } from './ExportTopBar';
 import { FORMAT_ICONS } from './formatIcons';
 
@@ -61,7 +61,7 @@ export function ExportProgressView({
       contentStyle={styles.content}
     >
       <ScreenWakeLock />
-      <ExportPhotoFan photoIds={photoIds} icon={FORMAT_ICONS[format]} />
+      <ProjectPhotoFan photoIds={photoIds} icon={FORMAT_ICONS[format]} />
       <ExportHeading title={title} message={t('export.progress.stayOpen')} />
       <Card>
         <ProgressBar label={title} fraction={fraction} />

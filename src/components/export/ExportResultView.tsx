@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProjectPhotoFan } from '@/components/photo/ProjectPhotoFan';
 import { Button, IconCircle, Notice, Screen } from '@/components/ui';
 import { useFileSharing, type FileSharing } from '@/hooks/export/useFileSharing';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -12,7 +13,7 @@ import type { ExportResult } from '@/services/export/exportService';
 import { SPACING } from '@/theme';
 
 import { ExportFileList } from './ExportFileList';
-import { ExportHeading, ExportPhotoFan } from './ExportHeading';
+import { ExportHeading } from './ExportHeading';
 import { ExportTopBar } from './ExportTopBar';
 import { OmissionList } from './OmissionList';
 
@@ -85,7 +86,7 @@ function SuccessView({ result, onBack }: ExportResultViewProps): ReactNode {
       contentStyle={hasRoomForPhotos && styles.centered}
     >
       {hasRoomForPhotos ? (
-        <ExportPhotoFan photoIds={exportedPhotoIds} icon="checkmark" />
+        <ProjectPhotoFan photoIds={exportedPhotoIds} icon="checkmark" />
       ) : (
         <View style={styles.icon}>
           <IconCircle icon="checkmark" size={64} color="onKeep" background="keep" />

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Icon } from '@/components/ui';
-import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
+import { Icon, ScreenWakeLock } from '@/components/ui';
 import { useTheme } from '@/theme';
 
 const RING_SIZE = 26;

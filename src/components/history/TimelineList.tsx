@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
+import { ThemedRefreshControl } from '@/components/ui';
 import type { HistoryScope } from '@/database/historyRunRepository';
 import { useTimeline } from '@/hooks/history/useTimeline';
 import type { AsyncAction } from '@/hooks/useAsyncAction';

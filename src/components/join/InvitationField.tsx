@@ -2,8 +2,7 @@ import { extractLinkToken, parseInvitation } from '@shortroll/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, IconButton, Text, TextField, TextLink } from '@/components/ui';
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError, Icon, IconButton, Text, TextField, TextLink } from '@/components/ui';
 import type { JoinFormField } from '@/hooks/reviewer/useJoinForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';

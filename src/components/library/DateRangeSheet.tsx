@@ -6,8 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { Button, Chip, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
-import { useTranslation } from '@/i18n';
-import { formatDayRange } from '@/i18n/formatDayRange';
+import { formatDayRange, useTranslation } from '@/i18n';
 import { DAY_RANGE_PRESETS, getPresetRanges, type DayRange } from '@/services/projects/dayRange';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 

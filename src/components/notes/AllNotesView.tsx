@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/share/SyncNotice';
-import { Button, EmptyState, Screen, TopBar } from '@/components/ui';
-import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
+import { Button, EmptyState, Screen, ThemedRefreshControl, TopBar } from '@/components/ui';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
 import type { Share } from '@/database/shareRepository';
 import { useShareRefresh } from '@/hooks/share/useShareRefresh';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SectionHeader, TextLink } from '@/components/ui';
-import type { LabeledAction } from '@/components/ui/TextLink';
+import { SectionHeader, TextLink, type LabeledAction } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 interface GridSectionHeaderProps {

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button, CardFanArt, Screen, Text } from '@/components/ui';
+import { Button, CardFanArt, CenteredHeading, Screen } from '@/components/ui';
 import type { ProFeature } from '@/hooks/pro/useOpenPro';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -43,14 +43,11 @@ export function SuccessView({ feature, onShowAccessCode }: SuccessViewProps): Re
       }
     >
       <CardFanArt icon="star" hasCheckmark width={artWidth} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
-          {t('pro.success.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('pro.success.message')}
-        </Text>
-      </View>
+      <CenteredHeading
+        title={t('pro.success.title')}
+        message={t('pro.success.message')}
+        style={styles.heading}
+      />
       <BenefitList />
     </Screen>
   );
@@ -58,5 +55,5 @@ export function SuccessView({ feature, onShowAccessCode }: SuccessViewProps): Re
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  texts: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  heading: { marginBottom: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
+import { ThemedRefreshControl } from '@/components/ui';
 import { useProjectRefresh } from '@/hooks/projects/useProjectRefresh';
 import { useTabBarPadding } from '@/hooks/useTabBarLayout';
 import { countSendableChanges, type ProjectListItem } from '@/services/projects/projectList';

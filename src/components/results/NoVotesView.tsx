@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, CardFanArt, Text } from '@/components/ui';
+import { Button, CardFanArt, CenteredHeading } from '@/components/ui';
 import { useOpenProjectRoute } from '@/hooks/review/useOpenProjectRoute';
 import { useTranslation } from '@/i18n';
 import type { VotingStatus } from '@/services/results/resultsOverview';
@@ -25,12 +25,10 @@ export function NoVotesView({ votingStatus }: { votingStatus: VotingStatus }): R
   return (
     <View style={styles.content}>
       {hasArt && <CardFanArt icon={icon} width={220} />}
-      <Text role="heading" variant="heading" align="center">
-        {t(`results.${messageKey}.title`)}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {t(`results.${messageKey}.message`)}
-      </Text>
+      <CenteredHeading
+        title={t(`results.${messageKey}.title`)}
+        message={t(`results.${messageKey}.message`)}
+      />
       <Button
         variant="secondary"
         size="small"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Notice, Screen, TopBar } from '@/components/ui';
-import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
+import { Notice, Screen, ThemedRefreshControl, TopBar } from '@/components/ui';
 import { useShareRefresh } from '@/hooks/share/useShareRefresh';
 import { useShareAccess } from '@/hooks/results/useShareAccess';
 import { useProjectState } from '@/hooks/useProjectStore';

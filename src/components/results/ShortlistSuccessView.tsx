@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
-import { ProjectThumbnailImage } from '@/components/photo/ProjectThumbnailImage';
-import { Screen, Text, TopBar, type IconName } from '@/components/ui';
+import { ProjectPhotoFan } from '@/components/photo/ProjectPhotoFan';
+import { CenteredHeading, Screen, TopBar, type IconName } from '@/components/ui';
 import { useReturnToResults } from '@/hooks/results/useReturnToResults';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProjectPhotos } from '@/hooks/useProjectStore';
@@ -37,24 +36,13 @@ export function ShortlistSuccessView({
       footer={children}
       contentStyle={styles.content}
     >
-      <PhotoCardFan
-        photoIds={rankPhotos(keptPhotos, computeTally)}
-        icon={icon}
-        renderImage={(photoId) => <ProjectThumbnailImage photoId={photoId} />}
-      />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
+      <ProjectPhotoFan photoIds={rankPhotos(keptPhotos, computeTally)} icon={icon} />
+      <CenteredHeading title={title} message={message} style={styles.heading} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  heading: { paddingHorizontal: SPACING.md },
 });

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { memo, useCallback, type ReactNode } from 'react';
 
 import type { SwipeDecision } from '@/components/pager/pagerGeometry';
@@ -6,14 +5,12 @@ import type { RenderImage } from '@/components/pager/PhotoCard';
 import { PhotoPager, type PhotoPagerProps } from '@/components/pager/PhotoPager';
 import { AssetImage } from '@/components/photo/AssetImage';
 import { DecisionBadge } from '@/components/photo/DecisionBadge';
+import { SwipeBackLock } from '@/components/ui';
 import { useDecisionActions } from '@/hooks/review/useDecisionActions';
 import { useProjectState, useProjectStore } from '@/hooks/useProjectStore';
 import { getPhoto } from '@/store/projectStore';
 
 import { PhotoDetails } from './PhotoDetails';
-
-/** The swipe-back gesture would compete with a right swipe. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 type ProjectPagerProps = Pick<
   PhotoPagerProps,
@@ -89,7 +86,7 @@ export function ProjectPager({
 
   return (
     <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SwipeBackLock />
       <PhotoPager
         {...pagerProps}
         currentDecision={currentDecision}

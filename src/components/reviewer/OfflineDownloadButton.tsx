@@ -1,8 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Sheet, Text, Touchable } from '@/components/ui';
-import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
+import { Icon, ScreenWakeLock, Sheet, Text, Touchable } from '@/components/ui';
 import { useOfflineDownload } from '@/hooks/reviewer/useOfflineDownload';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useTranslation } from '@/i18n';

@@ -3,8 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhotoCardFan } from '@/components/photo/PhotoCardFan';
-import { Button, Screen, Text, TopBar, type IconName } from '@/components/ui';
-import type { LabeledAction } from '@/components/ui/TextLink';
+import {
+  Button,
+  CenteredHeading,
+  Screen,
+  TopBar,
+  type IconName,
+  type LabeledAction,
+} from '@/components/ui';
 import { useIsSyncDelayed } from '@/hooks/projects/useIsSyncDelayed';
 import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
@@ -63,12 +69,7 @@ function Overview({ icon, photoIds, title, message, action }: OverviewProps): Re
           />
         )}
       />
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
+      <CenteredHeading title={title} message={message} />
     </Screen>
   );
 }
@@ -97,12 +98,16 @@ function RoundOverview(): ReactNode {
   const { showRound } = useReviewerSession();
   const roundNumber = useReviewerState((state) => state.review.roundNumber);
   const photoIds = useReviewerState((state) => listRoundPhotoIds(state, roundNumber));
+  const hasVoted = useReviewerState(({ votesByPhotoId }) =>
+    photoIds.some((photoId) => votesByPhotoId.get(photoId)?.value),
+  );
+  const messageKey = hasVoted ? 'reviewer.round.message' : 'reviewer.round.firstVoteMessage';
   return (
     <Overview
       icon="repeat"
       photoIds={photoIds}
       title={t('reviewer.round.title', { roundNumber })}
-      message={t('reviewer.round.message', { count: photoIds.length })}
+      message={t(messageKey, { count: photoIds.length })}
       action={{
         label: t('reviewer.actions.startRound', { roundNumber }),
         onPress: () => showRound(roundNumber),

@@ -1,16 +1,12 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui';
+import { Screen, SwipeBackLock } from '@/components/ui';
 import { useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { getJoinedReviewStatus } from '@/services/joinedReviews/reviewStatus';
 import { ForcedDarkTheme } from '@/theme';
 
 import { OverviewScreen } from './OverviewScreen';
 import { ReviewerPager } from './ReviewerPager';
-
-/** The swipe-back gesture would compete with a right swipe. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function ReviewerScreen(): ReactNode {
   // The status returns to `joined` when the host unpublishes the shortlist during the first round.
@@ -20,7 +16,7 @@ export function ReviewerScreen(): ReactNode {
   const listedRoundNumber = useReviewerState((state) => state.listedRoundNumber);
   return (
     <ForcedDarkTheme>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SwipeBackLock />
       {isOverviewShown ? (
         <OverviewScreen />
       ) : (

@@ -1,11 +1,11 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/components/pager/pagerGeometry';
 import { DOUBLE_TAP_SCALE } from '@/components/pager/useZoomGestures';
-import { IconButton, Screen, Text, TopBar } from '@/components/ui';
+import { IconButton, Screen, SwipeBackLock, Text, TopBar } from '@/components/ui';
 import type { JoinedPhoto } from '@/database/joinedPhotoRepository';
 import { useReviewerSession, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -15,9 +15,6 @@ import { ForcedDarkTheme, SPACING } from '@/theme';
 
 import { PreviewImage, UnavailableImageIcon } from './PreviewImage';
 import { EmptyShortlist } from './ShortlistScreen';
-
-/** Since iOS 26 the swipe-back gesture starts anywhere, and would compete with paging and panning. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 interface ViewerPageProps {
   photoId: string;
@@ -108,7 +105,7 @@ export function ShortlistPhotoScreen(): ReactNode {
 
   return (
     <ForcedDarkTheme>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SwipeBackLock />
       <Screen header={<TopBar backIcon="close" title={t('reviewer.shortlist.title')} />}>
         {photos.length === 0 ? (
           <EmptyShortlist />

@@ -2,7 +2,16 @@ import { PREVIEW_LONG_EDGE } from '@shortroll/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFanArt, IconCircle, Row, RowGroup, Screen, Text, TopBar } from '@/components/ui';
+import {
+  CardFanArt,
+  CenteredHeading,
+  IconCircle,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+  TopBar,
+} from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -34,12 +43,10 @@ export function PrivacyScreen(): ReactNode {
     <Screen header={<TopBar title={t('settings.privacy.title')} />} isScrollable>
       <View style={styles.introduction}>
         <CardFanArt icon="lock-closed" tone="success" width={170} />
-        <Text role="heading" variant="heading" align="center">
-          {t('settings.privacy.heading')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('settings.privacy.introduction')}
-        </Text>
+        <CenteredHeading
+          title={t('settings.privacy.heading')}
+          message={t('settings.privacy.introduction')}
+        />
       </View>
       {GROUPS.map(({ titleKey, iconColors, topics }) => (
         <RowGroup key={titleKey} title={t(titleKey)}>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Dialog, Screen, TopBar } from '@/components/ui';
-import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
+import { Button, Dialog, Screen, ThemedRefreshControl, TopBar } from '@/components/ui';
 import type { Share } from '@/database/shareRepository';
 import { useInvitation } from '@/hooks/share/useInvitation';
 import { useShareAction } from '@/hooks/share/useShareAction';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Text } from '@/components/ui';
-import { ScreenWakeLock } from '@/components/ui/ScreenWakeLock';
+import { ProgressBar, ScreenWakeLock, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { ShareOverview } from '@/services/sharing/shareOverview';
 import { SPACING } from '@/theme';

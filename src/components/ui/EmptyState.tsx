@@ -5,8 +5,8 @@ import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { SPACING } from '@/theme';
 
 import { CardFanArt, type ArtTone } from './CardFanArt';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -38,14 +38,7 @@ export function EmptyState({
         hasCheckmark={hasCheckmark}
         width={isCompact ? 150 : 290}
       />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
+      <CenteredHeading title={title} message={message} />
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
@@ -59,6 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxxl,
     paddingVertical: SPACING.sm,
   },
-  texts: { gap: SPACING.sm },
   actions: { gap: 10, marginTop: SPACING.sm },
 });

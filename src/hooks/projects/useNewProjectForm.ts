@@ -2,8 +2,7 @@ import { titleSchema } from '@shortroll/contract';
 import { useRouter } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { useTranslation } from '@/i18n';
-import { formatDayRange } from '@/i18n/formatDayRange';
+import { formatDayRange, useTranslation } from '@/i18n';
 import { getCaptureRange } from '@/services/projects/dayRange';
 import type { PhotoPicker } from '@/services/projects/photoPicker';
 
