@@ -9,6 +9,7 @@ import {
   type DevServer,
 } from '@shortroll/dev-server';
 
+import { describeError } from './describeError';
 import { spawnExpoCli } from './expoCli';
 import { CACHE_DIRECTORY } from './paths';
 import { startPhotoLibrary } from './photoLibrary/startPhotoLibrary';
@@ -17,12 +18,6 @@ import { readFreePort } from './readFreePort';
 interface Ports {
   apiPort: number;
   appPort: number;
-}
-
-function describeError(error: unknown): string {
-  // A refused connection to a host with several addresses has no message of its own.
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-  return cause instanceof Error ? cause.message : String(cause);
 }
 
 function findLanAddress(): string {

@@ -1,6 +1,7 @@
-import { parseAnalyzeArguments, readCommandLine } from './analyze/commandLine';
+import { parseAnalyzeArguments } from './analyze/analyzeArguments';
 import { analyzeDirectory } from './analyze/directoryAnalysis';
 import { createEngine } from './analyze/engines';
+import { readCommandLine } from './commandLine';
 
 const USAGE = 'npm run --silent analyze -- --engine <device|cloud> <directory>';
 

@@ -4,6 +4,7 @@ import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { ROOT_DIRECTORY } from '../dev/paths';
 import { readBundle } from './nativeChecks/bundle';
 import { exportBundles } from './nativeChecks/expoCli';
 
@@ -20,7 +21,6 @@ interface PackageLicense {
   text: string;
 }
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/licenses.json');
 const APACHE_LICENSE_PATH = path.join(import.meta.dirname, 'licenseTexts/Apache-2.0.txt');
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.+\/node_modules\/)?(@[^/]+\/)?[^/]+/;

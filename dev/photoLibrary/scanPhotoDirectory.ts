@@ -1,20 +1,15 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import exifr from 'exifr';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import type { LibraryAsset } from '@/platform';
 
+import { readCaptureTime } from './readCaptureTime';
+
 const IMAGE_EXTENSION_PATTERN = /\.(avif|bmp|gif|hei[cf]|jpe?g|png|tiff?|webp)$/i;
 const MAX_OPEN_FILE_COUNT = 16;
-
-async function readCaptureTime(filePath: string): Promise<number | null> {
-  const tags = await exifr.parse(filePath, ['DateTimeOriginal']).catch(() => undefined);
-  const captureDate: unknown = tags?.DateTimeOriginal;
-  return captureDate instanceof Date && captureDate.getTime() > 0 ? captureDate.getTime() : null;
-}
 
 /** An undecodable file is listed with a size of 0, as a phone's library lists it. */
 async function readAsset(photoDirectory: string, filePath: string): Promise<LibraryAsset> {

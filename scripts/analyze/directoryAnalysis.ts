@@ -1,6 +1,6 @@
 import { deriveHints, type DerivedHint, type MeasuredPhoto } from '@shortroll/analysis';
 
-import { getErrorMessage } from './commandLine';
+import { describeError } from '../../dev/describeError';
 import type { Engine } from './engines';
 import { listPhotoFilenames, measurePhotoFile } from './photoFiles';
 
@@ -25,7 +25,7 @@ export async function analyzeDirectory(engine: Engine, directory: string): Promi
     try {
       photos.push(await measurePhotoFile(engine, directory, filename));
     } catch (error) {
-      fieldsByFilename.set(filename, { error: getErrorMessage(error) });
+      fieldsByFilename.set(filename, { error: describeError(error) });
     }
   }
   deriveHints(photos).forEach((hint, index) => {

@@ -3,13 +3,14 @@ import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { ROOT_DIRECTORY } from '../../dev/paths';
+
 /** A reserved example host. Nothing connects to it. */
 export const API_HOST = 'shortroll.example.com';
 
 /** hermesc has no build for Linux on Arm. */
 export const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'locales'];
 
 interface ExpoModuleList {

@@ -1,5 +1,7 @@
 export { BLURRY_SCORE_THRESHOLD, computeBlurScore, isBlurry } from './blur';
+export { measurePhotoInCloud } from './cloudPipeline';
 export { measurePhotoOnDevice } from './devicePipeline';
+export type { LandmarkModel } from './faces/expression';
 export * from './faces/faceModel';
 export { ANALYSIS_LONG_EDGE } from './frameMeasurement';
 export { computeHammingDistance, parseHash } from './hammingDistance';
@@ -10,5 +12,4 @@ export { MAX_SIMILAR_HASH_DISTANCE } from './hints/similarGroups';
 export * from './measurements';
 export { computePerceptualHash } from './perceptualHash';
 export type { PixelImage, PixelSize, PixelSource } from './pixelImage';
-export { measurePhotoInCloud } from './cloudPipeline';
-export type { LandmarkModel } from './faces/expression';
+export { computeMean, computeQuantile } from './statistics';

@@ -1,5 +1,4 @@
-export const EXPOSURES = ['normal', 'underexposed', 'overexposed'] as const;
-export type Exposure = (typeof EXPOSURES)[number];
+export type Exposure = 'normal' | 'underexposed' | 'overexposed';
 
 export interface FrameMeasurements {
   /** 0 (sharp) to 1 (blurred). */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accessCodeSchema } from './inputs';
+import { phoneSecretSchema } from './primitives';
 
 /** The non-consumable product in both stores. */
 export const PRO_PRODUCT_ID = 'shortroll_pro';
@@ -50,10 +51,7 @@ export const redeemRequestSchema = z.object({
    * A random value, such as a UUID, that the phone keeps. The same secret and code give the same
    * token and count as one use. Without it, each call counts.
    */
-  deviceSecret: z
-    .string()
-    .regex(/^[!-~]{22,200}$/)
-    .optional(),
+  deviceSecret: phoneSecretSchema.optional(),
 });
 export type RedeemRequest = z.input<typeof redeemRequestSchema>;
 

@@ -41,7 +41,6 @@ export const manifestSchema = z
  * and keeps its votes and notes. Reviewers see an added photo once its preview has arrived.
  */
 export const replaceManifestRequestSchema = z.object({ photos: manifestSchema });
-export type ReplaceManifestRequest = z.input<typeof replaceManifestRequestSchema>;
 
 /** A photo in the host's state. */
 export const hostPhotoSchema = z.object({

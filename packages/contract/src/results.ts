@@ -20,4 +20,3 @@ export type StartRoundRequest = z.input<typeof startRoundRequestSchema>;
  * the `HostShare`. Errors of `PUT`: `conflict` (not active), `not_found` (a photo is not shared).
  */
 export const publishShortlistRequestSchema = z.object({ photoIds: photoIdsSchema });
-export type PublishShortlistRequest = z.input<typeof publishShortlistRequestSchema>;

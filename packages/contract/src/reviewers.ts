@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { displayNameSchema, shareCodeSchema } from './inputs';
-import { idSchema, roundNumberSchema, timestampSchema } from './primitives';
+import { idSchema, phoneSecretSchema, roundNumberSchema, timestampSchema } from './primitives';
 import { reviewerShareSchema } from './shares';
 import { hasInvalidCharacters } from './text';
 
@@ -22,10 +22,7 @@ export const joinRequestSchema = z
      * A random value, such as a UUID, that the phone keeps and may use for every share. The same
      * secret gives the same reviewer and token. Without it, each call creates a reviewer.
      */
-    joinSecret: z
-      .string()
-      .regex(/^[!-~]{22,200}$/)
-      .optional(),
+    joinSecret: phoneSecretSchema.optional(),
   })
   .refine(
     ({ code, link }) => (code === undefined) !== (link === undefined),

@@ -1,3 +1,5 @@
+import { computeMean } from '@shortroll/analysis';
+
 const MAX_SEGMENT_SIZE = 30;
 /** The photo count after which half of the remaining reviewers are assumed to have stopped. */
 const HALF_LIFE_PHOTO_COUNT = 30;
@@ -39,10 +41,6 @@ function estimateReviewerCounts(orders: string[][]): Map<string, number> {
     });
   }
   return reviewerCounts;
-}
-
-function computeMean(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0) / values.length;
 }
 
 /**

@@ -52,7 +52,7 @@ function drawSprig(color: string): Svg {
 }
 
 /** Draws one flower at each position, above a layer of foliage. */
-export function drawFlowers(random: Random, positions: Transform[]): Svg {
+function drawFlowers(random: Random, positions: Transform[]): Svg {
   const rotateRandomly = (position: Transform, svg: Svg): Svg =>
     applyTransform({ ...position, angle: random.getNumber(0, 360) }, svg);
   return [

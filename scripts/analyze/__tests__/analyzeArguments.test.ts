@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parseAnalyzeArguments } from '../commandLine';
+import { parseAnalyzeArguments } from '../analyzeArguments';
 
 const DIRECTORY = import.meta.dirname;
 
