@@ -1,6 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
+
+/** Each test file's server opens up to 10 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 6;
 
 export default defineConfig({
   resolve: {
@@ -14,7 +18,9 @@ export default defineConfig({
       '{packages,server,dev,scripts}/**/*.test.ts',
       'src/{api,database,services,store}/**/*.test.ts',
     ],
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

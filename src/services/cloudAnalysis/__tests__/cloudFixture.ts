@@ -7,8 +7,6 @@ import { listPhotos } from '@/store/projectStore';
 
 import type { CloudPlan } from '../cloudPlan';
 
-export const POLL_OPTIONS = { timeout: 30_000 };
-
 /** A signed-in host who has redeemed an access code. `server` must have no worker. */
 export async function createCloudFixture(server: DevServer, photoCount = 2) {
   const host = await createTestHost(server, { photoCount });
@@ -28,7 +26,7 @@ export async function createCloudFixture(server: DevServer, photoCount = 2) {
       .poll(async () => {
         await server.runPendingJobs();
         return service.store.getState()[projectId]?.status ?? 'running';
-      }, POLL_OPTIONS)
+      })
       .not.toBe('running');
   }
 
@@ -56,9 +54,7 @@ export async function createCloudFixture(server: DevServer, photoCount = 2) {
     /** Resolves when every preview is uploaded and none is measured. */
     async uploadPreviews() {
       await startAnalysis();
-      await expect
-        .poll(getRunState, POLL_OPTIONS)
-        .toMatchObject({ progress: { phase: 'analyzing' } });
+      await expect.poll(getRunState).toMatchObject({ progress: { phase: 'analyzing' } });
     },
 
     /** Reserves quota with other runs, until `remainingCount` is left. */

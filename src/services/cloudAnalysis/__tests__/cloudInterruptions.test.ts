@@ -3,7 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createServices } from '@/services/createServices';
 
-import { createCloudFixture, POLL_OPTIONS } from './cloudFixture';
+import { createCloudFixture } from './cloudFixture';
 
 const server = await startServerForTests();
 
@@ -64,7 +64,7 @@ test('resumes an interrupted run when the phone reconnects', async () => {
 
   platform.networkMonitor.setValue(true);
 
-  await expect.poll(getRunState, POLL_OPTIONS).toMatchObject({ status: 'finished' });
+  await expect.poll(getRunState).toMatchObject({ status: 'finished' });
 });
 
 describe('stopAnalysis', () => {
@@ -85,9 +85,7 @@ describe('stopAnalysis', () => {
     imageProcessor.decodeAsset = (assetId, maxLongEdge) =>
       assetId === 'asset-0' ? decodeAsset(assetId, maxLongEdge) : new Promise(() => {});
     await fixture.startAnalysis();
-    await expect
-      .poll(fixture.getRunState, POLL_OPTIONS)
-      .toMatchObject({ progress: { processedCount: 1 } });
+    await expect.poll(fixture.getRunState).toMatchObject({ progress: { processedCount: 1 } });
     await server.runPendingJobs();
 
     await fixture.cloudAnalysis.stopAnalysis(fixture.projectId);
@@ -109,7 +107,7 @@ describe('stopAnalysis', () => {
     platform.networkMonitor.setValue(true);
 
     const hint = { source: 'cloud' };
-    await expect.poll(listStorePhotos, POLL_OPTIONS).toMatchObject([{ hint }, { hint }]);
+    await expect.poll(listStorePhotos).toMatchObject([{ hint }, { hint }]);
   });
 
   test('retries a cancellation that failed', async () => {
@@ -122,7 +120,7 @@ describe('stopAnalysis', () => {
 
     onTestFinished(cloudAnalysis.startBackgroundWork());
 
-    await expect.poll(fetchRemainingCount, POLL_OPTIONS).toBe(2000);
+    await expect.poll(fetchRemainingCount).toBe(2000);
   });
 });
 
@@ -133,7 +131,7 @@ test('cancels the run of a deleted project', async () => {
 
   await projects.deleteProject(projectId);
 
-  await expect.poll(fetchRemainingCount, POLL_OPTIONS).toBe(2000);
+  await expect.poll(fetchRemainingCount).toBe(2000);
 });
 
 describe('deleteCloudData', () => {

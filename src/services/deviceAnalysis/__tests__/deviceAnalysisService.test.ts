@@ -119,9 +119,7 @@ test('resumes at the unfinished photo after a restart', async () => {
 
   const { getRunState } = await restartApp();
 
-  await expect
-    .poll(getRunState, { timeout: 5000 })
-    .toMatchObject({ summary: { measuredCount: 2 } });
+  await expect.poll(getRunState).toMatchObject({ summary: { measuredCount: 2 } });
   expect(decodedAssetIds).toEqual(['asset-0', 'asset-1', 'asset-1']);
 });
 
@@ -133,7 +131,7 @@ test('does not check a photo during whose decode the process ended three times',
   const { getRunState } = await restartApp();
 
   await expect
-    .poll(getRunState, { timeout: 5000 })
+    .poll(getRunState)
     .toMatchObject({ summary: { measuredCount: 1, notCheckedCount: 1 } });
 });
 

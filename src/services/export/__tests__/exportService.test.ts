@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createExportService } from '../exportService';
 import { createExportFixture } from './exportFixture';
@@ -76,6 +76,6 @@ describe('exportService', () => {
 
     createExportService(fixture.core).startBackgroundWork();
 
-    await vi.waitFor(() => expect(fixture.listOutputPaths()).toEqual([]));
+    await expect.poll(fixture.listOutputPaths).toEqual([]);
   });
 });

@@ -105,7 +105,7 @@ describe('reopening', () => {
 
     onTestFinished(app.startBackgroundWork());
 
-    await expect.poll(share.fetchVotes, { timeout: 10_000 }).toEqual(['keep', null, null]);
+    await expect.poll(share.fetchVotes).toEqual(['keep', null, null]);
   });
 
   it('stays closed when the host shares again under a new code', async () => {

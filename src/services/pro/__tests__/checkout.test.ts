@@ -5,8 +5,6 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { launchPhone, launchPurchaserPhone, launchSignedInPhone } from './testPhone';
 
-const POLL_OPTIONS = { timeout: 10_000 };
-
 const server = await startServerForTests();
 
 async function launchInterruptedPurchase(effect: 'fail' | 'drop_response' = 'fail') {
@@ -98,7 +96,7 @@ describe('background work', () => {
 
       onTestFinished(pro.startBackgroundWork());
 
-      await expect.poll(platform.billing.listUnfinishedReceipts, POLL_OPTIONS).toEqual([]);
+      await expect.poll(platform.billing.listUnfinishedReceipts).toEqual([]);
       expect(getEntitlement()).toMatchObject({ source: 'purchase' });
     },
   );
@@ -112,7 +110,7 @@ describe('background work', () => {
 
     platform.foregroundMonitor.setValue(true);
 
-    await expect.poll(getEntitlement, POLL_OPTIONS).toMatchObject({ source: 'purchase' });
+    await expect.poll(getEntitlement).toMatchObject({ source: 'purchase' });
   });
 
   it("loads the account's purchase at sign-in", async () => {
@@ -122,7 +120,7 @@ describe('background work', () => {
 
     await signInHost(phone, server, email);
 
-    await expect.poll(phone.getEntitlement, POLL_OPTIONS).toMatchObject({ accessCode });
+    await expect.poll(phone.getEntitlement).toMatchObject({ accessCode });
   });
 });
 

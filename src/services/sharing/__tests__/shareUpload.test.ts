@@ -112,7 +112,7 @@ describe('resuming', () => {
 
     onTestFinished((await createServices(platform)).sharing.startBackgroundWork());
 
-    await expect.poll(findShare, { timeout: 20_000 }).toMatchObject({ status: 'active' });
+    await expect.poll(findShare).toMatchObject({ status: 'active' });
   });
 });
 
