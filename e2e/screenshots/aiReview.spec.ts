@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from '../support/captureState';
+import { captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
 import { reserveQuota } from '../support/hints';
 import { getButton } from '../support/pager';
 import { seedPro } from '../support/pro';
 import { seedProject } from '../support/seedProject';
 import { seedSession, seedShare } from '../support/sharing';
-
-const ANALYSIS_TIMEOUT_MS = 60_000;
-
-async function captureWithText(page: Page, text: string | RegExp, state: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible({ timeout: ANALYSIS_TIMEOUT_MS });
-  await captureState(page, 'ai-review', state);
-}
 
 async function requestConsent(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -33,24 +26,24 @@ test('accessibility: on-device AI review', async ({ openDevice }) => {
   });
   await device.pushRoute(`/projects/${projectId}`);
   await getButton(page, 'AI review').click();
-  await captureWithText(page, 'Check 14 photos', 'idle-cloud-locked');
+  await captureWhenVisible(page, 'ai-review', 'idle-cloud-locked', 'Check 14 photos');
 
   await getButton(page, 'Check 14 photos').click();
-  await captureWithText(page, '10 of 14', 'running');
+  await captureWhenVisible(page, 'ai-review', 'running', '10 of 14');
 
   await getButton(page, 'Stop').click();
-  await captureWithText(page, 'Stopped', 'stopped');
+  await captureWhenVisible(page, 'ai-review', 'stopped', 'Stopped');
 
   await page.getByRole('button', { name: /^Check \d more/ }).click();
   await getButton(page, 'Keep reviewing').click();
-  await captureWithText(page, 'Not checked · Still in iCloud', 'running-in-review');
+  await captureWhenVisible(page, 'ai-review', 'running-in-review', 'Not checked · Still in iCloud');
 
   await device.updateSettings({ stalledAssetIds: [] });
-  await captureWithText(page, 'AI review finished', 'finished');
+  await captureWhenVisible(page, 'ai-review', 'finished', 'AI review finished');
 
   await getButton(page, 'AI review').click();
   await expect(page.getByText('AI review finished')).toBeHidden();
-  await captureWithText(page, 'Check again', 'not-checked');
+  await captureWhenVisible(page, 'ai-review', 'not-checked', 'Check again');
 });
 
 test('accessibility: AI review that cannot start', async ({ openDevice }) => {
@@ -59,14 +52,14 @@ test('accessibility: AI review that cannot start', async ({ openDevice }) => {
   const { projectId } = await seedProject(device);
   await device.updateSettings({ permission: 'denied', stalledSqlPattern: 'withFacesCount' });
   await device.pushRoute(`/projects/${projectId}/ai-review`);
-  await captureWithText(page, 'A second pair of eyes', 'loading');
+  await captureWhenVisible(page, 'ai-review', 'loading', 'A second pair of eyes');
 
   await device.updateSettings({ stalledSqlPattern: null, failingSqlPattern: 'AS own' });
-  await captureWithText(page, 'Try again', 'error');
+  await captureWhenVisible(page, 'ai-review', 'error', 'Try again');
 
   await device.updateSettings({ failingSqlPattern: null });
   await getButton(page, 'Try again').click();
-  await captureWithText(page, 'Allow access', 'no-access');
+  await captureWhenVisible(page, 'ai-review', 'no-access', 'Allow access');
 });
 
 test('accessibility: cloud AI review', async ({ openDevice, server }) => {
@@ -76,23 +69,23 @@ test('accessibility: cloud AI review', async ({ openDevice, server }) => {
   await seedPro(device, server);
   await device.pushRoute(`/projects/${projectId}/ai-review`);
   await page.getByRole('radio', { name: /^Cloud/ }).click();
-  await captureWithText(page, 'Check 12 photos in the cloud', 'cloud-idle');
+  await captureWhenVisible(page, 'ai-review', 'cloud-idle', 'Check 12 photos in the cloud');
 
   await device.setOffline(true);
-  await captureWithText(page, 'You’re offline', 'cloud-offline');
+  await captureWhenVisible(page, 'ai-review', 'cloud-offline', 'You’re offline');
 
   await device.setOffline(false);
   await requestConsent(page);
-  await captureWithText(page, 'Upload 12 previews?', 'cloud-consent');
+  await captureWhenVisible(page, 'ai-review', 'cloud-consent', 'Upload 12 previews?');
 
   // The last photo never arrives, so the server's run cannot complete.
   await device.updateSettings({ stalledAssetIds: [photos[11]!.assetId] });
   await getButton(page, 'Upload and check').click();
-  await captureWithText(page, 'Uploading 11 of 12', 'cloud-uploading');
+  await captureWhenVisible(page, 'ai-review', 'cloud-uploading', 'Uploading 11 of 12');
 
   server.addFault({ method: 'PUT', path: '^/ai/', effect: 'fail' });
   await device.updateSettings({ stalledAssetIds: [] });
-  await captureWithText(page, 'Paused', 'cloud-interrupted');
+  await captureWhenVisible(page, 'ai-review', 'cloud-interrupted', 'Paused');
 });
 
 test('accessibility: cloud AI review in progress on the server', async ({ openDevice, server }) => {
@@ -113,7 +106,7 @@ test('accessibility: cloud AI review in progress on the server', async ({ openDe
 
   await requestConsent(page);
   await getButton(page, 'Upload and check').click();
-  await captureWithText(page, /^7 of 12$/, 'cloud-running');
+  await captureWhenVisible(page, 'ai-review', 'cloud-running', /^7 of 12$/);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
@@ -131,14 +124,14 @@ test('accessibility: cloud AI consent with a share and a low quota', async ({
   await device.pushRoute(`/projects/${projectId}/ai-review`);
   await page.getByRole('radio', { name: /^Cloud/ }).click();
   await requestConsent(page);
-  await captureWithText(page, '4 photos have to wait', 'cloud-consent-partial');
+  await captureWhenVisible(page, 'ai-review', 'cloud-consent-partial', '4 photos have to wait');
 
   await reserveQuota(page, server, 8);
   await getButton(page, 'Upload and check').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureWithText(page, 'Over today’s limit', 'cloud-quota-interrupted');
+  await captureWhenVisible(page, 'ai-review', 'cloud-quota-interrupted', 'Over today’s limit');
 
   await getButton(page, 'Stop').click();
   await requestConsent(page);
-  await captureWithText(page, 'Use on-device AI', 'cloud-over-quota');
+  await captureWhenVisible(page, 'ai-review', 'cloud-over-quota', 'Use on-device AI');
 });

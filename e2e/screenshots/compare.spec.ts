@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { captureState } from '../support/captureState';
+import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
 import { runDeviceAnalysis } from '../support/hints';
 import { getButton, selectFilter } from '../support/pager';
@@ -13,11 +11,6 @@ const GROUPING_SCRIPT = `
     SELECT id, 'device', json_object('source', 'device', 'blurScore', sort_index * 0.09,
       'perceptualHash', '0000000000000000', 'faceCount', 2)
     FROM photos;`;
-
-async function captureWithText(page: Page, text: string, state: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureState(page, 'compare', state);
-}
 
 test('accessibility: compare', async ({ openDevice }) => {
   const device = await openDevice();
@@ -34,13 +27,13 @@ test('accessibility: compare', async ({ openDevice }) => {
   await device.pushRoute(`/projects/${projectId}`);
   await selectFilter(page, 'Similar group');
   await getButton(page, 'Show photo 6').click();
-  await captureWithText(page, 'AI: keep', 'entry');
+  await captureWhenVisible(page, 'compare', 'entry', 'AI: keep');
 
   await getButton(page, 'Compare').click();
-  await captureWithText(page, 'Keep all 3', 'large-group');
+  await captureWhenVisible(page, 'compare', 'large-group', 'Keep all 3');
 
   await getButton(page, 'Keep this, skip the rest').click();
-  await captureWithText(page, 'Group 2 of 3', 'pair');
+  await captureWhenVisible(page, 'compare', 'pair', 'Group 2 of 3');
 
   const firstFrame = page.getByTestId('compare-frame').first();
   await firstFrame.dblclick();
@@ -48,23 +41,23 @@ test('accessibility: compare', async ({ openDevice }) => {
   await captureState(page, 'compare', 'zoomed');
 
   await getButton(page, 'Previous group').click();
-  await captureWithText(page, 'Group 1 of 3', 'decided');
+  await captureWhenVisible(page, 'compare', 'decided', 'Group 1 of 3');
 
   await getButton(page, 'Next group').click();
   await getButton(page, 'Next group').click();
-  await captureWithText(page, 'Missing original', 'missing-original');
+  await captureWhenVisible(page, 'compare', 'missing-original', 'Missing original');
 
   await getButton(page, 'Keep both').click();
-  await captureWithText(page, 'That was the last group', 'last-group');
+  await captureWhenVisible(page, 'compare', 'last-group', 'That was the last group');
 
   await getButton(page, 'Compare 1 undecided group').click();
   await getButton(page, 'Keep both').click();
-  await captureWithText(page, 'All groups decided', 'finished');
+  await captureWhenVisible(page, 'compare', 'finished', 'All groups decided');
 });
 
 test('accessibility: compare without groups', async ({ openDevice }) => {
   const device = await openDevice();
   const { projectId } = await seedProject(device, { photoCount: 1 });
   await device.pushRoute(`/projects/${projectId}/compare`);
-  await captureWithText(device.page, 'Run AI review', 'no-groups');
+  await captureWhenVisible(device.page, 'compare', 'no-groups', 'Run AI review');
 });

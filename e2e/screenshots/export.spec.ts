@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from '../support/captureState';
+import { captureWhenVisible } from '../support/captureState';
 import { openExport, startExport } from '../support/export';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
+import { getButton } from '../support/pager';
 import { seedPro } from '../support/pro';
 import { seedProject } from '../support/seedProject';
-
-async function captureWhenVisible(page: Page, text: string, state: string) {
-  await expect(page.getByText(text, { exact: true })).toBeVisible();
-  await captureState(page, 'export', state);
-}
-
-function pressBack(page: Page) {
-  return page.getByRole('button', { name: 'Back', exact: true }).click();
-}
 
 /** Replaces the exporter, because real parts need more than 2 GB of photos. */
 function stubMultiPartExport(page: Page) {
@@ -39,38 +31,38 @@ test('accessibility: export without Pro or kept photos', async ({ openDevice, se
   const device = await openDevice();
   const { projectId } = await seedProject(device);
   await device.pushRoute(`/projects/${projectId}/export`);
-  await captureWhenVisible(device.page, 'Unlock with Pro', 'locked');
+  await captureWhenVisible(device.page, 'export', 'locked', 'Unlock with Pro');
 
   await seedPro(device, server);
-  await captureWhenVisible(device.page, 'Nothing kept yet', 'empty');
+  await captureWhenVisible(device.page, 'export', 'empty', 'Nothing kept yet');
 });
 
 test('accessibility: export progress and results', async ({ openDevice, server }) => {
   const device = await openDevice();
   const { page } = device;
   const { photos } = await openExport(device, server, { photoCount: 14, keepCount: 12 });
-  await captureWhenVisible(page, '12 kept photos', 'formats');
+  await captureWhenVisible(page, 'export', 'formats', '12 kept photos');
 
   await startExport(page, 'Album');
-  await captureWhenVisible(page, 'Your album is ready', 'album-done');
+  await captureWhenVisible(page, 'export', 'album-done', 'Your album is ready');
 
-  await pressBack(page);
+  await getButton(page, 'Back').click();
   await device.updateSettings({ stalledAssetIds: [photos[7].assetId] });
   await startExport(page, 'ZIP');
-  await captureWhenVisible(page, '7 of 12', 'progress');
+  await captureWhenVisible(page, 'export', 'progress', '7 of 12');
 
-  await pressBack(page);
-  await captureWhenVisible(page, 'Stop this export?', 'leave');
+  await getButton(page, 'Back').click();
+  await captureWhenVisible(page, 'export', 'leave', 'Stop this export?');
 
   await page.getByRole('button', { name: 'Keep exporting' }).click();
   await device.updateSettings({ stalledAssetIds: [] });
-  await captureWhenVisible(page, 'Your ZIP is ready', 'zip-done');
+  await captureWhenVisible(page, 'export', 'zip-done', 'Your ZIP is ready');
 
-  await pressBack(page);
+  await getButton(page, 'Back').click();
   await stubMultiPartExport(page);
   await startExport(page, 'ZIP');
   await page.getByRole('button', { name: 'Share part 1 of 3' }).click();
-  await captureWhenVisible(page, 'Share part 2 of 3', 'zip-parts');
+  await captureWhenVisible(page, 'export', 'zip-parts', 'Share part 2 of 3');
 });
 
 test('accessibility: export problems', async ({ openDevice, server }) => {
@@ -85,17 +77,17 @@ test('accessibility: export problems', async ({ openDevice, server }) => {
     unreadableAssetIds: [assetIds[6]],
   });
   await startExport(page, 'ZIP');
-  await captureWhenVisible(page, '3 photos were left out', 'missing-originals');
+  await captureWhenVisible(page, 'export', 'missing-originals', '3 photos were left out');
 
-  await pressBack(page);
+  await getButton(page, 'Back').click();
   await device.updateSettings({ freeByteCount: 1_000_000 });
   await startExport(page, 'ZIP');
-  await captureWhenVisible(page, 'Not enough storage', 'out-of-space');
+  await captureWhenVisible(page, 'export', 'out-of-space', 'Not enough storage');
 
   await page.getByRole('radio', { name: /^Album/ }).click();
   await device.updateSettings({ permission: 'limited', isInBackground: true });
   await device.updateSettings({ isInBackground: false });
-  await captureWhenVisible(page, 'Albums need full photo access', 'limited-access');
+  await captureWhenVisible(page, 'export', 'limited-access', 'Albums need full photo access');
 
   await device.updateSettings({
     permission: 'granted',
@@ -104,5 +96,5 @@ test('accessibility: export problems', async ({ openDevice, server }) => {
   });
   await device.updateSettings({ isInBackground: false });
   await startExport(page, 'Album');
-  await captureWhenVisible(page, 'Nothing was exported', 'nothing-exported');
+  await captureWhenVisible(page, 'export', 'nothing-exported', 'Nothing was exported');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureState } from '../support/captureState';
+import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
 import { dragPhoto, expectCurrentPhoto, getButton, selectFilter, tapPhoto } from '../support/pager';
 import { seedProject } from '../support/seedProject';
@@ -34,36 +34,31 @@ async function seedFeedback(page: Page, projectId: string): Promise<void> {
   );
 }
 
-async function captureWithText(page: Page, text: string, state: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureState(page, 'review', state);
-}
-
 test('accessibility: review of a new project', async ({ openDevice }) => {
   const device = await openDevice();
   const { page } = device;
   const { projectId } = await seedProject(device, { photoCount: 3, hasSeenSwipeTutorial: false });
   await device.pushRoute(`/projects/${projectId}`);
-  await captureWithText(page, 'Got it', 'tutorial');
+  await captureWhenVisible(page, 'review', 'tutorial', 'Got it');
   await getButton(page, 'Got it').click();
 
   for (const [state, name] of Object.entries(FILTER_NAMES)) {
     await selectFilter(page, name);
-    await captureWithText(page, 'Show all photos', `empty-${state}`);
+    await captureWhenVisible(page, 'review', `empty-${state}`, 'Show all photos');
   }
 
   await getButton(page, 'Show all photos').click();
   await getButton(page, 'Show photo 3').click();
   await getButton(page, 'Keep').click();
-  await captureWithText(page, 'That was the last one', 'last-photo');
+  await captureWhenVisible(page, 'review', 'last-photo', 'That was the last one');
 
   await getButton(page, 'Review 2 undecided').click();
   await getButton(page, 'Keep').click();
   await getButton(page, 'Skip').click();
-  await captureWithText(page, 'All decided', 'all-decided');
+  await captureWhenVisible(page, 'review', 'all-decided', 'All decided');
 
   await selectFilter(page, 'Undecided');
-  await captureWithText(page, 'Nothing left to decide', 'empty-undecided');
+  await captureWhenVisible(page, 'review', 'empty-undecided', 'Nothing left to decide');
 });
 
 test('accessibility: review and grid with hints and votes', async ({ openDevice }) => {
@@ -124,16 +119,16 @@ test('accessibility: review of photos that cannot be shown', async ({ openDevice
     isOffline: true,
   });
   await device.pushRoute(`/projects/${projectId}`);
-  await captureWithText(page, 'Missing original', 'missing-original');
+  await captureWhenVisible(page, 'review', 'missing-original', 'Missing original');
   await getButton(page, 'Show photo 2').click();
-  await captureWithText(page, 'Still in iCloud', 'in-icloud');
+  await captureWhenVisible(page, 'review', 'in-icloud', 'Still in iCloud');
   await getButton(page, 'Show photo 3').click();
-  await captureWithText(page, 'Can’t open this photo', 'unreadable');
+  await captureWhenVisible(page, 'review', 'unreadable', 'Can’t open this photo');
 
   await getButton(page, 'Back').click();
   await device.updateSettings({ permission: 'denied' });
   await device.pushRoute(`/projects/${projectId}`);
-  await captureWithText(page, 'No access to your photos', 'no-access');
+  await captureWhenVisible(page, 'review', 'no-access', 'No access to your photos');
 });
 
 test('accessibility: review with database faults', async ({ openDevice }) => {
@@ -141,7 +136,7 @@ test('accessibility: review with database faults', async ({ openDevice }) => {
   const { page } = device;
   const { projectId } = await seedProject(device);
   await device.pushRoute('/projects/deleted');
-  await captureWithText(page, 'Project not found', 'not-found');
+  await captureWhenVisible(page, 'review', 'not-found', 'Project not found');
   await getButton(page, 'Back to Projects').click();
 
   await page.evaluate((id) => window.services.projectStores.evictStore(id), projectId);
@@ -157,5 +152,5 @@ test('accessibility: review with database faults', async ({ openDevice }) => {
 
   await device.updateSettings({ failingSqlPattern: 'UPDATE photos', stalledSqlPattern: null });
   await getButton(page, 'Keep').click();
-  await captureWithText(page, 'That change wasn’t saved', 'save-failed');
+  await captureWhenVisible(page, 'review', 'save-failed', 'That change wasn’t saved');
 });

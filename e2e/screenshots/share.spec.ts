@@ -1,18 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import { captureState } from '../support/captureState';
+import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/pager';
 import { seedProject } from '../support/seedProject';
 import { joinAsReviewer, seedSession, seedShare } from '../support/sharing';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function captureShareState(page: Page, state: string, expectedText: string) {
-  await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
-  await captureState(page, 'share', state);
-}
 
 test('accessibility: share set-up', async ({ openDevice, server }) => {
   const device = await openDevice();
@@ -20,30 +10,30 @@ test('accessibility: share set-up', async ({ openDevice, server }) => {
   const { projectId } = await seedProject(device, { photoCount: 24, keepCount: 9, skipCount: 4 });
   await seedSession(device, server);
   await device.pushRoute(`/projects/${projectId}/share`);
-  await captureShareState(page, 'setup', 'Photos to share');
+  await captureWhenVisible(page, 'share', 'setup', 'Photos to share');
 
-  await pressButton(page, /^Closes after/);
-  await captureShareState(page, 'expiry', 'Keep it open for');
-  await pressButton(page, 'Save');
+  await getButton(page, /^Closes after/).click();
+  await captureWhenVisible(page, 'share', 'expiry', 'Keep it open for');
+  await getButton(page, 'Save').click();
 
-  await pressButton(page, /^Hints for reviewers/);
-  await pressButton(page, 'Add a hint to Photo 2');
+  await getButton(page, /^Hints for reviewers/).click();
+  await getButton(page, 'Add a hint to Photo 2').click();
   await page.getByRole('textbox', { name: 'Hint' }).fill('For the album cover?');
-  await captureShareState(page, 'hint-editor', '20/200');
-  await pressButton(page, 'Save');
+  await captureWhenVisible(page, 'share', 'hint-editor', '20/200');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureShareState(page, 'host-hints', 'For the album cover?');
-  await pressButton(page, 'Back');
+  await captureWhenVisible(page, 'share', 'host-hints', 'For the album cover?');
+  await getButton(page, 'Back').click();
 
   await device.setOffline(true);
-  await captureShareState(page, 'offline', 'Connect to the internet to create a link');
+  await captureWhenVisible(page, 'share', 'offline', 'Connect to the internet to create a link');
   await device.setOffline(false);
 
   server.addFault({ method: 'POST', path: '^/shares$', delayMs: 60_000, effect: 'fail' });
-  await pressButton(page, 'Create link');
-  await captureShareState(page, 'slow-server', 'Creating link…');
+  await getButton(page, 'Create link').click();
+  await captureWhenVisible(page, 'share', 'slow-server', 'Creating link…');
   server.clearFaults();
-  await captureShareState(page, 'failed', 'try again');
+  await captureWhenVisible(page, 'share', 'failed', 'try again');
 });
 
 test('accessibility: share upload', async ({ openDevice, server }) => {
@@ -54,20 +44,20 @@ test('accessibility: share upload', async ({ openDevice, server }) => {
   await seedSession(device, server);
   await device.updateSettings({ stalledAssetIds: assetIds.slice(7) });
   await device.pushRoute(`/projects/${projectId}/share`);
-  await pressButton(page, 'Create link');
-  await captureShareState(page, 'uploading', '7 of 20');
+  await getButton(page, 'Create link').click();
+  await captureWhenVisible(page, 'share', 'uploading', '7 of 20');
 
   await device.updateSettings({ isOffline: true, stalledAssetIds: [] });
-  await captureShareState(page, 'interrupted', 'Upload interrupted');
+  await captureWhenVisible(page, 'share', 'interrupted', 'Upload interrupted');
 
-  await pressButton(page, 'Cancel upload');
-  await captureShareState(page, 'cancel-confirmation', 'Cancel this upload?');
+  await getButton(page, 'Cancel upload').click();
+  await captureWhenVisible(page, 'share', 'cancel-confirmation', 'Cancel this upload?');
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel upload' }).click();
   await expect(page.getByText('Photos to share')).toBeVisible();
 
   await device.updateSettings({ isOffline: false, unreadableAssetIds: assetIds });
-  await pressButton(page, 'Create link');
-  await captureShareState(page, 'nothing-readable', 'These photos couldn’t be read');
+  await getButton(page, 'Create link').click();
+  await captureWhenVisible(page, 'share', 'nothing-readable', 'These photos couldn’t be read');
 });
 
 test('accessibility: active share', async ({ openDevice, server }) => {
@@ -78,7 +68,7 @@ test('accessibility: active share', async ({ openDevice, server }) => {
   await seedSession(device, server);
   const { shareId, code } = await seedShare(device, project);
   await device.pushRoute(`/projects/${project.projectId}/share`);
-  await captureShareState(page, 'no-reviewers', 'No one has joined yet');
+  await captureWhenVisible(page, 'share', 'no-reviewers', 'No one has joined yet');
 
   for (const [displayName, voteCount] of Object.entries({ Zoë: 10, Grandma: 7, Tom: 1 })) {
     const reviewer = await joinAsReviewer(server.url, code, { displayName });
@@ -87,28 +77,28 @@ test('accessibility: active share', async ({ openDevice, server }) => {
       await reviewer.finishRound();
     }
   }
-  await captureShareState(page, 'active', '1 of 10 voted');
+  await captureWhenVisible(page, 'share', 'active', '1 of 10 voted');
 
-  await pressButton(page, 'Show QR');
-  await captureShareState(page, 'qr-code', 'Scan to join');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Show QR').click();
+  await captureWhenVisible(page, 'share', 'qr-code', 'Scan to join');
+  await getButton(page, 'Close').click();
 
-  await pressButton(page, /^Grandma/);
-  await captureShareState(page, 'reviewer', 'Remove from review');
-  await pressButton(page, 'Close');
+  await getButton(page, /^Grandma/).click();
+  await captureWhenVisible(page, 'share', 'reviewer', 'Remove from review');
+  await getButton(page, 'Close').click();
 
   await page.getByRole('button', { name: 'New code and link' }).scrollIntoViewIfNeeded();
-  await captureShareState(page, 'manage', 'Closing date');
+  await captureWhenVisible(page, 'share', 'manage', 'Closing date');
 
   await server.expireShare(shareId);
-  await captureShareState(page, 'expired', 'This review has expired');
-  await pressButton(page, 'Extend review');
-  await pressButton(page, 'Save');
+  await captureWhenVisible(page, 'share', 'expired', 'This review has expired');
+  await getButton(page, 'Extend review').click();
+  await getButton(page, 'Save').click();
 
-  await pressButton(page, 'Close this review');
-  await captureShareState(page, 'revoke-confirmation', 'Close this review?');
-  await pressButton(page, 'Close review');
-  await captureShareState(page, 'revoked', 'This review is closed');
+  await getButton(page, 'Close this review').click();
+  await captureWhenVisible(page, 'share', 'revoke-confirmation', 'Close this review?');
+  await getButton(page, 'Close review').click();
+  await captureWhenVisible(page, 'share', 'revoked', 'This review is closed');
 });
 
 test('accessibility: share with added photos and other sessions', async ({
@@ -122,25 +112,25 @@ test('accessibility: share with added photos and other sessions', async ({
   await seedSession(device, server);
   await seedShare(device, { projectId, photos: photos.slice(0, 3) });
   await device.pushRoute(`/projects/${projectId}/share`);
-  await pressButton(page, /^Add photos/);
-  await pressButton(page, 'Select all');
-  await captureShareState(page, 'add-photos', 'Share 9 photos');
+  await getButton(page, /^Add photos/).click();
+  await getButton(page, 'Select all').click();
+  await captureWhenVisible(page, 'share', 'add-photos', 'Share 9 photos');
 
   await device.updateSettings({
     unreadableAssetIds: assetIds.slice(3, 4),
     stalledAssetIds: assetIds.slice(6),
   });
-  await pressButton(page, 'Share 9 photos');
-  await captureShareState(page, 'adding-photos', '5 of 11');
+  await getButton(page, 'Share 9 photos').click();
+  await captureWhenVisible(page, 'share', 'adding-photos', '5 of 11');
   await device.updateSettings({ stalledAssetIds: [] });
   await expect(page.getByRole('button', { name: 'Stop adding' })).toBeHidden();
-  await captureShareState(page, 'unreadable-photo', '1 photo couldn’t be read');
+  await captureWhenVisible(page, 'share', 'unreadable-photo', '1 photo couldn’t be read');
 
   await page.evaluate(() => window.services.session.signOut());
-  await captureShareState(page, 'signed-out', 'to receive new votes and notes');
+  await captureWhenVisible(page, 'share', 'signed-out', 'to receive new votes and notes');
 
   await seedSession(device, server);
-  await captureShareState(page, 'other-account', 'Shared from another account');
+  await captureWhenVisible(page, 'share', 'other-account', 'Shared from another account');
 });
 
 test('accessibility: share loading and empty states', async ({ openDevice, server }) => {
@@ -155,13 +145,13 @@ test('accessibility: share loading and empty states', async ({ openDevice, serve
   await captureState(page, 'share', 'loading');
 
   await device.updateSettings({ stalledSqlPattern: null, isOffline: true });
-  await captureShareState(page, 'active-offline', 'New votes arrive when you reconnect');
+  await captureWhenVisible(page, 'share', 'active-offline', 'New votes arrive when you reconnect');
 
   await device.setOffline(false);
-  await pressButton(page, /^Add photos/);
-  await captureShareState(page, 'nothing-to-add', 'Every photo is shared');
+  await getButton(page, /^Add photos/).click();
+  await captureWhenVisible(page, 'share', 'nothing-to-add', 'Every photo is shared');
 
   await device.updateSettings({ failingSqlPattern: 'round_photos' });
-  await pressButton(page, 'Back');
-  await captureShareState(page, 'load-error', 'This didn’t load');
+  await getButton(page, 'Back').click();
+  await captureWhenVisible(page, 'share', 'load-error', 'This didn’t load');
 });

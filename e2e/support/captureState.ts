@@ -21,6 +21,9 @@ const OUTPUT_DIRECTORY = path.resolve(
 const VIEWPORT = process.env.SCREENSHOT_VIEWPORT;
 const LANGUAGE = process.env.SCREENSHOT_LANGUAGE as Preferences['language'] | undefined;
 
+/** Some states follow an on-device analysis. */
+const TEXT_TIMEOUT_MS = 60_000;
+
 /** Shorter phones have a home button and no notch. */
 const MIN_NOTCHED_PHONE_HEIGHT = 750;
 const HOME_BUTTON_PHONE_INSETS = { top: 20, bottom: 0 };
@@ -89,4 +92,16 @@ export async function captureState(page: Page, screen: string, state: string): P
   expect(title, 'title of a test that calls captureState').toMatch(/^accessibility/);
   const recordState = project.name === 'screenshots' ? writeScreenshots : checkAccessibility;
   await recordState(page, `${screen}-${state}`);
+}
+
+/** Waits until `expectedText` is visible, then calls `captureState`. */
+export async function captureWhenVisible(
+  page: Page,
+  screen: string,
+  state: string,
+  expectedText: string | RegExp,
+): Promise<void> {
+  const text = page.getByText(expectedText).filter({ visible: true }).last();
+  await expect(text).toBeVisible({ timeout: TEXT_TIMEOUT_MS });
+  await captureState(page, screen, state);
 }

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { MAX_AI_PHOTOS_PER_RUN } from '@shortroll/contract';
 import type { DevServer } from '@shortroll/dev-server';
 
+import { createRequestSender, requireSuccess } from '../../server/test/support/apiClient';
+
 /** Runs the on-device analysis to its end, without the UI. */
 export function runDeviceAnalysis(page: Page, projectId: string): Promise<void> {
   return page.evaluate((id) => window.services.deviceAnalysis.runAnalysis(id), projectId);
@@ -13,6 +15,7 @@ export async function reserveQuota(
   server: DevServer,
   photoCount: number,
 ): Promise<void> {
+  const sendRequest = createRequestSender(server.url);
   const token = await page.evaluate(() => window.services.pro.runWithToken(async (value) => value));
   for (
     let unreservedCount = photoCount;
@@ -20,13 +23,7 @@ export async function reserveQuota(
     unreservedCount -= MAX_AI_PHOTOS_PER_RUN
   ) {
     const length = Math.min(unreservedCount, MAX_AI_PHOTOS_PER_RUN);
-    const response = await fetch(`${server.url}/ai/review`, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-      body: JSON.stringify({ photoIds: Array.from({ length }, () => crypto.randomUUID()) }),
-    });
-    if (!response.ok) {
-      throw new Error(`Reserving ${length} photos failed with status ${response.status}`);
-    }
+    const photoIds = Array.from({ length }, () => crypto.randomUUID());
+    await requireSuccess(sendRequest('POST', '/ai/review', { token, body: { photoIds } }));
   }
 }

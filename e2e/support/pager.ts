@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { waitForStableScreen } from './waitForStableScreen';
 
-export function getButton(page: Page, name: string): Locator {
+export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DevServer } from '@shortroll/dev-server';
 
+import { createRequestSender, requireSuccess } from '../../server/test/support/apiClient';
 import type { Device } from './device';
 import { seedSession } from './sharing';
 
@@ -26,15 +27,9 @@ export async function redeemOnOtherPhones(
   code: string,
   phoneCount: number,
 ): Promise<void> {
+  const sendRequest = createRequestSender(server.url);
   for (let index = 0; index < phoneCount; index += 1) {
-    const response = await fetch(`${server.url}/entitlements/redeem`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ code }),
-    });
-    if (!response.ok) {
-      throw new Error(`Redemption ${index + 1} failed with status ${response.status}`);
-    }
+    await requireSuccess(sendRequest('POST', '/entitlements/redeem', { body: { code } }));
   }
 }
 

@@ -4,7 +4,7 @@ export function getProjectCard(page: Page, title: string): Locator {
   return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 }
 
-export function getLibraryTiles(page: Page): Locator {
+function getLibraryTiles(page: Page): Locator {
   return page.getByRole('checkbox', { name: /\.\w+/ });
 }
 

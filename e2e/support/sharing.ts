@@ -26,7 +26,7 @@ export async function seedSession(
   email = createUniqueEmail(),
 ): Promise<string> {
   await page.evaluate((address) => window.services.session.requestCode(address, 'en'), email);
-  const credentials = { email, code: server.getSignInCode(email)! };
+  const credentials = { email, code: server.getSignInCode(email) };
   await page.evaluate(
     (input) => window.services.session.verifyCode(input.email, input.code),
     credentials,
@@ -72,7 +72,7 @@ export function getSignInCodeField(page: Page): Locator {
 export async function completeSignIn(page: Page, server: DevServer, email: string): Promise<void> {
   await submitEmail(page, email);
   await expect(getSignInCodeField(page)).toBeAttached();
-  await getSignInCodeField(page).fill(server.getSignInCode(email)!);
+  await getSignInCodeField(page).fill(server.getSignInCode(email));
   await expect(getSignInCodeField(page)).not.toBeAttached();
 }
 

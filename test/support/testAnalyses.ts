@@ -7,7 +7,7 @@ import { createHintService, saveAnalyses } from '@/services/hints/hintService';
 import { createTestAssets } from '../fakes/fakePhotoLibrary';
 import { createTestProject } from './testProject';
 
-export function createDeviceMeasurements(blurScore = 0.1): DeviceMeasurements {
+function createDeviceMeasurements(blurScore = 0.1): DeviceMeasurements {
   return { source: 'device', blurScore, perceptualHash: '0000000000000000', faceCount: 1 };
 }
 

@@ -25,7 +25,7 @@ export async function signInHost(
   email = `${randomUUID()}@example.com`,
 ) {
   await session.requestCode(email, 'en');
-  await session.verifyCode(email, server.getSignInCode(email)!);
+  await session.verifyCode(email, server.getSignInCode(email));
   return email;
 }
 

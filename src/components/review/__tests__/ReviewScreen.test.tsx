@@ -1,10 +1,11 @@
 import { renderApp } from '@test/support/renderApp';
+import { runAndSettle } from '@test/support/runAndSettle';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { PhotoHint } from '@/database/photoRepository';
 
-import { pressControl, renderProject, runAndFlush } from './renderProject';
+import { pressControl, renderProject } from './renderProject';
 
 const HINT: PhotoHint = {
   source: 'device',
@@ -20,7 +21,7 @@ describe('decisions', () => {
   it('keeps the photo on a right swipe', async () => {
     await renderProject();
 
-    await runAndFlush(() =>
+    await runAndSettle(() =>
       fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: 0 }, { translationX: 300 }]),
     );
 
@@ -31,7 +32,7 @@ describe('decisions', () => {
     await renderProject();
     const photo = screen.getByLabelText('Photo 1 of 3, Undecided');
 
-    await runAndFlush(() =>
+    await runAndSettle(() =>
       fireEvent(photo, 'accessibilityAction', { nativeEvent: { actionName: 'skip' } }),
     );
 
@@ -110,7 +111,7 @@ it('hides the controls on a tap of the loaded photo', async () => {
   const nativeEvent = { source: { width: 4000, height: 3000 } };
   fireEvent(screen.getByTestId('full-image'), 'load', { nativeEvent });
 
-  await runAndFlush(() => fireGestureHandler(getByGestureTestId('single-tap')));
+  await runAndSettle(() => fireGestureHandler(getByGestureTestId('single-tap')));
 
   expect(screen.queryByLabelText('Keep')).toBeNull();
 });

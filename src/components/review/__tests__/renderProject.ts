@@ -1,4 +1,5 @@
 import { createTestServices, renderApp } from '@test/support/renderApp';
+import { runAndSettle } from '@test/support/runAndSettle';
 import { createTestProject } from '@test/support/testProject';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -18,14 +19,6 @@ export async function renderProject({ photoCount = 3, subpath = '' } = {}) {
   return { ...app, ...project, updatePhoto };
 }
 
-/** Also completes the writes that `action` starts. */
-export function runAndFlush(action: () => void) {
-  return act(async () => {
-    action();
-    await jest.advanceTimersByTimeAsync(0);
-  });
-}
-
 export function pressControl(label: string | RegExp) {
-  return runAndFlush(() => fireEvent.press(screen.getByLabelText(label)));
+  return runAndSettle(() => fireEvent.press(screen.getByLabelText(label)));
 }

@@ -1,6 +1,7 @@
 import type { Note, ReviewerState } from '@shortroll/contract';
 import { pressButton } from '@test/support/pressButton';
 import { createTestServices, renderApp } from '@test/support/renderApp';
+import { runAndSettle } from '@test/support/runAndSettle';
 import { createReviewerPhoto, createTestJoinedReview } from '@test/support/testJoinedReview';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -14,13 +15,6 @@ const NOTE_FROM_TOM: Note = {
   text: 'Great light',
   createdAt: 0,
 };
-
-async function runAndSettle(action: () => unknown) {
-  await act(async () => {
-    await action();
-    await jest.advanceTimersByTimeAsync(0);
-  });
-}
 
 /** Images download, and every API request fails with a network error. */
 async function renderReview() {
@@ -164,6 +158,20 @@ describe('updates from the host', () => {
     expect(screen.getByText('Round 2 · 0 of 1 voted')).toBeOnTheScreen();
     expect(screen.getByText('You voted Keep before')).toBeOnTheScreen();
     expect(screen.getByText('Great light')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['photo-1', /Your earlier vote counts/],
+    ['photo-2', /needs your vote on 1 photo/],
+  ])('introduces a round on %s after a vote on photo-1 with %s', async (photoId, expectedText) => {
+    const { share, applyPoll } = await renderReview();
+    await pressButton('Keep');
+    await pressButton('Finish');
+    await pressButton('Finish and tell the host');
+
+    await applyPoll({ share: { ...share, roundNumber: 2, roundPhotoIds: [photoId] } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('opens the published shortlist', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { ForcedDarkTheme } from '@/theme';
+import { pressButton } from '@test/support/pressButton';
 import { renderComponent } from '@test/support/renderApp';
 
 import { Button, Sheet, TextField } from '..';
@@ -21,10 +22,6 @@ function RenameExample() {
   );
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('Sheet', () => {
   it('renders no content while closed', async () => {
     await renderComponent(<RenameExample />);
@@ -34,10 +31,10 @@ describe('Sheet', () => {
 
   it('opens again after it was closed', async () => {
     await renderComponent(<RenameExample />);
-    pressButton('Open');
-    pressButton('Close');
+    await pressButton('Open');
+    await pressButton('Close');
 
-    pressButton('Open');
+    await pressButton('Open');
 
     expect(screen.getByText('Rename')).toBeOnTheScreen();
   });
@@ -45,7 +42,7 @@ describe('Sheet', () => {
   it('hides the screen behind it from screen readers', async () => {
     await renderComponent(<RenameExample />);
 
-    pressButton('Open');
+    await pressButton('Open');
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
@@ -57,17 +54,17 @@ describe('Sheet', () => {
       </ForcedDarkTheme>,
     );
 
-    pressButton('Open');
+    await pressButton('Open');
 
     expect(screen.getByText('Rename')).toHaveStyle({ color: '#F9F8F6' });
   });
 
   it('replaces typed text when the caller changes the value', async () => {
     await renderComponent(<RenameExample />);
-    pressButton('Open');
+    await pressButton('Open');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Birthday');
 
-    pressButton('Clear');
+    await pressButton('Clear');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
@@ -75,7 +72,7 @@ describe('Sheet', () => {
   if (Platform.OS === 'android') {
     it('closes on the hardware back button', async () => {
       await renderComponent(<RenameExample />);
-      pressButton('Open');
+      await pressButton('Open');
 
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 

@@ -26,7 +26,7 @@ describe('sign-in', () => {
     const { session } = await launchApp();
     await session.requestCode(' Ada@Example.com ', 'en');
 
-    await session.verifyCode(' Ada@Example.com ', server.getSignInCode('ada@example.com')!);
+    await session.verifyCode(' Ada@Example.com ', server.getSignInCode('ada@example.com'));
 
     expect(session.requireAccount().email).toBe('ada@example.com');
   });
