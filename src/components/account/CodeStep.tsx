@@ -2,12 +2,10 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@shortroll/c
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, CodeField, Screen, TextLink, TopBar } from '@/components/ui';
+import { Button, CodeField, Screen, StepHeading, TextLink, TopBar } from '@/components/ui';
 import { useSignInCode } from '@/hooks/account/useSignInCode';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useTranslation } from '@/i18n';
-
-import { StepHeading } from './StepHeading';
 
 interface CodeStepProps {
   email: string;

@@ -1,14 +1,12 @@
 import { emailSchema } from '@shortroll/contract';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Notice, Screen, Text, TextField, TopBar } from '@/components/ui';
+import { Button, Notice, Screen, StepHeading, Text, TextField, TopBar } from '@/components/ui';
 import type { SignInReason } from '@/hooks/account/useRunSignedIn';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { getInputErrorMessage, useTranslation } from '@/i18n';
-
-import { StepHeading } from './StepHeading';
 
 interface EmailStepProps {
   reason: SignInReason;

@@ -2,9 +2,9 @@ import { PREVIEW_LONG_EDGE } from '@shortroll/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoSample } from '@/components/share/PhotoSample';
+import { PhotoSample } from '@/components/photo/PhotoSample';
 import { Button, IconCircle, Sheet, Text, type IconName } from '@/components/ui';
-import type { CloudConsent } from '@/hooks/hints/useCloudConsent';
+import type { CloudConsent } from '@/hooks/aiReview/useCloudConsent';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation, type Translate } from '@/i18n';
 import type { CloudPlan } from '@/services/cloudAnalysis/cloudPlan';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { hasErrorCode } from '@/api/apiError';
 import { Notice } from '@/components/ui';
-import type { AnalysisBlocker } from '@/hooks/hints/useAiReview';
+import type { AnalysisBlocker } from '@/hooks/aiReview/useAiReview';
 import { useOpenPro } from '@/hooks/pro/useOpenPro';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';

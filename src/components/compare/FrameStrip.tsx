@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { DecisionBadge } from '@/components/photo/DecisionBadge';
-import { PhotoThumbnail } from '@/components/share/PhotoThumbnail';
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { Icon, Touchable } from '@/components/ui';
 import type { Photo } from '@/database/photoRepository';
 import { useTranslation } from '@/i18n';

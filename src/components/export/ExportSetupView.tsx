@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoSample } from '@/components/share/PhotoSample';
+import { PhotoSample } from '@/components/photo/PhotoSample';
 import { Button, OptionCard, Screen, Text } from '@/components/ui';
 import { useExportAccess } from '@/hooks/export/useExportAccess';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';

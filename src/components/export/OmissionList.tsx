@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PhotoThumbnail } from '@/components/share/PhotoThumbnail';
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { Row, RowGroup } from '@/components/ui';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { useTranslation } from '@/i18n';
 import {
   OMISSION_REASONS,

@@ -8,7 +8,7 @@ import { PhotoGrid } from '@/components/photo/PhotoGrid';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { Badge } from '@/components/ui';
 import type { RunPhoto } from '@/database/historyRunRepository';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { usePhoto } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
 import { isSuperseded, type PhotoRun, type RunDetails } from '@/services/history/runDetails';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { PhotoFrame } from '@/components/share/PhotoFrame';
+import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { Row, RowGroup, Sheet, Text } from '@/components/ui';
 import type { RunPhoto } from '@/database/historyRunRepository';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { usePhoto } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
 import type { PhotoRun } from '@/services/history/runDetails';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FieldError, Icon, IconButton, Text, TextField, TextLink } from '@/components/ui';
-import type { JoinFormField } from '@/hooks/reviewer/useJoinForm';
+import type { JoinFormField } from '@/hooks/join/useJoinForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';

@@ -4,9 +4,8 @@ import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { hasErrorCode } from '@/api/apiError';
-import { StepHeading } from '@/components/account/StepHeading';
-import { Button, Notice, Screen, Text, TextField, TopBar } from '@/components/ui';
-import { useJoinForm } from '@/hooks/reviewer/useJoinForm';
+import { Button, Notice, Screen, StepHeading, Text, TextField, TopBar } from '@/components/ui';
+import { useJoinForm } from '@/hooks/join/useJoinForm';
 import { getErrorMessage, useTranslation } from '@/i18n';
 
 import { InvitationField } from './InvitationField';

@@ -2,11 +2,11 @@ import { useNavigation, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { TallyPill } from '@/components/photo/TallyPill';
-import { PhotoThumbnail } from '@/components/share/PhotoThumbnail';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { usePhoto, useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
 import { createThemedStyles, SPACING } from '@/theme';

@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PhotoFrame } from '@/components/share/PhotoFrame';
+import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { SyncNotice } from '@/components/share/SyncNotice';
 import { Notice, Screen, Text, TopBar } from '@/components/ui';
 import type { Share } from '@/database/shareRepository';
 import type { NoteThread } from '@/hooks/notes/useProjectNotes';
 import { useScrollToNewNote } from '@/hooks/notes/useScrollToNewNote';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '@/api/apiError';
-import { StepHeading } from '@/components/account/StepHeading';
 import {
   Button,
   IconButton,
   Notice,
   Screen,
+  StepHeading,
   Text,
   TextField,
   TextLink,

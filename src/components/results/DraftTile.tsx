@@ -5,7 +5,7 @@ import { AssetImage } from '@/components/photo/AssetImage';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { TallyPill } from '@/components/photo/TallyPill';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { usePhoto } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
 import { countVotes } from '@/services/results/classification';

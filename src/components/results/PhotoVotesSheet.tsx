@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoteRow } from '@/components/notes/NoteRow';
-import { PhotoFrame } from '@/components/share/PhotoFrame';
+import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { Button, Card, LoadStateView, Sheet, Skeleton } from '@/components/ui';
 import type { ReviewerVote } from '@/database/photoVoteRepository';
 import { usePhotoFeedback } from '@/hooks/results/usePhotoFeedback';

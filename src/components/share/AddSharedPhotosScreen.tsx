@@ -5,7 +5,7 @@ import { AssetImage } from '@/components/photo/AssetImage';
 import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { Button, EmptyState, LoadStateView, Screen, TopBar } from '@/components/ui';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { useUnsharedPhotos } from '@/hooks/share/useUnsharedPhotos';
 import { usePhoto, useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';

@@ -2,14 +2,13 @@ import { hostHintSchema, MAX_HOST_HINT_LENGTH } from '@shortroll/contract';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { PhotoFrame } from '@/components/photo/PhotoFrame';
 import { Button, FormSheet, TextField } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectState } from '@/hooks/useProjectStore';
 import { useServices } from '@/hooks/useServices';
 import { getInputErrorMessage, useTranslation } from '@/i18n';
 import { getPhoto } from '@/store/projectStore';
-
-import { PhotoFrame } from './PhotoFrame';
 
 /** Leaves room for the field and the button above the keyboard. */
 const PHOTO_HEIGHT_FRACTION = 0.18;

@@ -5,7 +5,7 @@ import { AssetImage } from '@/components/photo/AssetImage';
 import { GridSkeleton } from '@/components/photo/GridSkeleton';
 import { PhotoTile } from '@/components/photo/PhotoTile';
 import { Badge, LoadStateView, Screen, TopBar } from '@/components/ui';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { useShareOverview } from '@/hooks/share/useShareOverview';
 import { usePhoto, useProjectPhotos } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';

@@ -1,6 +1,7 @@
 import { DEFAULT_EXPIRY_DAYS, PREVIEW_LONG_EDGE } from '@shortroll/contract';
 import { useState, type ReactNode } from 'react';
 
+import { PhotoSample } from '@/components/photo/PhotoSample';
 import { Notice, RadioRow, Row, RowGroup, Screen, SwitchRow, TopBar } from '@/components/ui';
 import { useProjectPhotos, useProjectState } from '@/hooks/useProjectStore';
 import { useTranslation } from '@/i18n';
@@ -9,7 +10,6 @@ import { filterPhotosByScope, PHOTO_SCOPES, type PhotoScope } from '@/services/s
 import { CreateLinkFooter } from './CreateLinkFooter';
 import { ExpirySheet } from './ExpirySheet';
 import { HostHintsRow } from './HostHintsRow';
-import { PhotoSample } from './PhotoSample';
 
 interface ShareSetupViewProps {
   warning?: string;

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoThumbnail } from '@/components/photo/PhotoThumbnail';
 import { IconCircle } from '@/components/ui';
 import type { ShareOverview } from '@/services/sharing/shareOverview';
 import { SPACING } from '@/theme';
-
-import { PhotoThumbnail } from './PhotoThumbnail';
 
 const PAGE_SIZE = 9;
 

@@ -26,6 +26,7 @@ export { ScreenWakeLock } from './ScreenWakeLock';
 export { SectionHeader } from './SectionHeader';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
+export { StepHeading } from './StepHeading';
 export { SwipeBackLock } from './SwipeBackLock';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';

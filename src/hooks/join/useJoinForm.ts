@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 import { hasErrorCode } from '@/api/apiError';
 import { getInputErrorMessage, useTranslation, type Translate } from '@/i18n';
 
+import { useOpenJoinedReview } from '../reviewer/useOpenJoinedReview';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePreference } from '../usePreference';
 import { useServices } from '../useServices';
-import { useOpenJoinedReview } from './useOpenJoinedReview';
 
 export interface JoinFormField {
   value: string;

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle, Text, type IconName } from '@/components/ui';
 import { SPACING } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface StepHeadingProps {
   icon: IconName;

@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitImage, reconcileImageSize } from '@/components/pager/pagerGeometry';
-import { AssetImage } from '@/components/photo/AssetImage';
 import { Icon } from '@/components/ui';
-import { usePhotoLabel } from '@/hooks/share/usePhotoLabel';
+import { usePhotoLabel } from '@/hooks/photo/usePhotoLabel';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePhoto } from '@/hooks/useProjectStore';
 import type { ImageSize } from '@/platform';
 import { createThemedStyles, RADII } from '@/theme';
+
+import { AssetImage } from './AssetImage';
 
 interface PhotoFrameProps {
   photoId: string;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AssetImage } from '@/components/photo/AssetImage';
 import { usePhoto } from '@/hooks/useProjectStore';
 import { createThemedStyles, RADII } from '@/theme';
+
+import { AssetImage } from './AssetImage';
 
 interface PhotoThumbnailProps {
   photoId: string;

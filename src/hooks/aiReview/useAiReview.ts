@@ -9,8 +9,8 @@ import { useLibraryPermission } from '@/hooks/useLibraryPermission';
 import type { AnalysisOverview } from '@/services/hints/analysisOverview';
 import { isRunUnfinished } from '@/services/hints/runTracker';
 
-import { useReturnToReview } from './useReturnToReview';
-import { useRunFinishListener, useRunStates, type RunStates } from './useRunStates';
+import { useReturnToReview } from '../hints/useReturnToReview';
+import { useRunFinishListener, useRunStates, type RunStates } from '../hints/useRunStates';
 
 /** Why the selected source cannot start. */
 export type AnalysisBlocker = 'offline' | 'noAccess';
