@@ -56,5 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: RADII.cover,
     backgroundColor: colors.fill,
+    // A press that starts on a placeholder is lost when the loaded image unmounts it.
+    pointerEvents: 'none',
   },
 }));
