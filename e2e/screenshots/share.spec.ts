@@ -33,6 +33,8 @@ test('accessibility: share set-up', async ({ openDevice, server }) => {
   await getButton(page, 'Create link').click();
   await captureWhenVisible(page, 'share', 'slow-server', 'Creating link…');
   server.clearFaults();
+  // On a slow machine the request arrives only now, and must fail too.
+  server.addFault({ method: 'POST', path: '^/shares$', effect: 'fail' });
   await captureWhenVisible(page, 'share', 'failed', 'try again');
 });
 
