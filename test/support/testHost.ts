@@ -8,7 +8,7 @@ import { createServices, type Services } from '@/services/createServices';
 import type { ShareOptions } from '@/services/sharing/shareLifecycle';
 
 import { createFakePlatform } from '../fakes/fakePlatform';
-import { joinAsReviewer } from './apiReviewer';
+import { joinAsReviewer } from './apiReviewer.mts';
 import { createTestProject } from './testProject';
 
 /** Starts the real server for the tests of one file. Call it at the top level. */

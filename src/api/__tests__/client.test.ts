@@ -1,18 +1,19 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 
+import type { AddressInfo } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 
 import { createApiClient } from '../client';
 
-const REQUEST = { method: 'GET', path: '/items' };
+const REQUEST = { method: 'GET', path: '/items' } as const;
 
-async function createTestClient(handleRequest) {
+async function createTestClient(handleRequest: RequestListener) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
-  return createApiClient(`http://127.0.0.1:${server.address().port}`);
+  return createApiClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
 }
 
 describe('createApiClient', () => {

@@ -34,7 +34,7 @@ export async function renderResults(options: ResultsOptions = {}) {
     await createTestSession(services);
     const manifest = { projectId, photoIds: photoIds.slice(0, sharedPhotoCount) };
     const { reviewerId } = await createTestShare(services, manifest, share);
-    const voteFields = { reviewerId, roundNumber: 1, updatedAt: 0 };
+    const voteFields = { reviewerId, sequenceNumber: 1, roundNumber: 1, updatedAt: 0 };
     const rows = votes.map((value, index) => ({ ...voteFields, photoId: photoIds[index], value }));
     await services.database.runTransaction((transaction) => saveVotes(transaction, rows));
     await services.projectStores.refreshProject(projectId);

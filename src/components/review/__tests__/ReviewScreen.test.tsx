@@ -13,6 +13,7 @@ const HINT: PhotoHint = {
   faceCount: 2,
   similarGroup: 'group-1',
   similarGroupSize: 3,
+  rankInGroup: 0,
   suggestion: 'none',
   reason: null,
 };

@@ -13,7 +13,7 @@ async function createFixture() {
   const changes = [
     { photoId: project.photoIds[0], decision: 'keep' },
     { photoId: project.photoIds[1], decision: 'skip' },
-  ];
+  ] as const;
   async function listStoredDecisions() {
     const photos = await listProjectPhotos(core.database, project.projectId);
     return photos.map((photo) => photo.decision);

@@ -1,5 +1,5 @@
 import { createFakePlatform } from '@test/fakes/fakePlatform';
-import { joinAsReviewer } from '@test/support/apiReviewer';
+import { joinAsReviewer } from '@test/support/apiReviewer.mts';
 import { startServerForTests } from '@test/support/testHost';
 import { describe, expect, it, vi } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { joinAsReviewer } from '@test/support/apiReviewer';
+import { joinAsReviewer } from '@test/support/apiReviewer.mts';
 import {
   createTestHost,
   createTestReview,

@@ -1,4 +1,4 @@
-import { joinAsReviewer } from '@test/support/apiReviewer';
+import { joinAsReviewer } from '@test/support/apiReviewer.mts';
 import { createTestReview, startServerForTests } from '@test/support/testHost';
 import { describe, expect, it, vi } from 'vitest';
 
