@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/pager';
+import { getButton } from './support/getButton';
 import { seedPro } from './support/pro';
 import { seedProject } from './support/seedProject';
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type OpenDevice } from './support/fixtures';
+import { getButton } from './support/getButton';
 import { runDeviceAnalysis } from './support/hints';
-import { getButton, selectFilter } from './support/pager';
+import { selectFilter } from './support/pager';
 import { seedProject } from './support/seedProject';
 import { waitForStableScreen } from './support/waitForStableScreen';
 

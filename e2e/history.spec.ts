@@ -3,8 +3,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { HistoryEvent } from '@/database/historyEventRepository';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 import { seedHistoryEvents } from './support/history';
-import { getButton } from './support/pager';
 import { seedPro } from './support/pro';
 import { seedProject } from './support/seedProject';
 import { joinAsReviewer, seedSession, seedShare } from './support/sharing';

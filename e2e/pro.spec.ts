@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/pager';
+import { getButton } from './support/getButton';
 import { redeemOnOtherPhones, seedPro, seedPurchase, submitAccessCode } from './support/pro';
 import { completeSignIn, createUniqueEmail, seedSession } from './support/sharing';
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type OpenDevice } from './support/fixtures';
+import { getButton } from './support/getButton';
 import {
   dragPhoto,
   expectCurrentPhoto,
-  getButton,
   getCurrentImage,
   hoverPhoto,
   selectFilter,

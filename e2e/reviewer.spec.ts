@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectCurrentPhoto, getButton, swipePhoto } from './support/pager';
+import { getButton } from './support/getButton';
+import { expectCurrentPhoto, swipePhoto } from './support/pager';
 import { createProject, getProjectCard } from './support/projects';
 import {
   expectPreviewLoaded,

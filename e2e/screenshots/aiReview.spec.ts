@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { reserveQuota } from '../support/hints';
-import { getButton } from '../support/pager';
 import { seedPro } from '../support/pro';
 import { seedProject } from '../support/seedProject';
 import { seedSession, seedShare } from '../support/sharing';

@@ -1,7 +1,8 @@
 import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/getButton';
 import { runDeviceAnalysis } from '../support/hints';
-import { getButton, selectFilter } from '../support/pager';
+import { selectFilter } from '../support/pager';
 import { seedProject } from '../support/seedProject';
 
 /** Makes groups of 3, 2 and 2 photos in any library. The first of each is the sharpest. */

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureWhenVisible } from '../support/captureState';
 import { openExport, startExport } from '../support/export';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import { seedPro } from '../support/pro';
 import { seedProject } from '../support/seedProject';
 

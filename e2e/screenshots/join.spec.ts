@@ -1,6 +1,6 @@
 import { captureState } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import { submitJoinForm } from '../support/reviewer';
 
 const REFUSALS = [

@@ -1,9 +1,9 @@
 import { MAX_HOST_HINT_LENGTH, MAX_NOTE_LENGTH } from '@shortroll/contract';
 import type { DevServer } from '@shortroll/dev-server';
 
-import { captureState } from '../support/captureState';
+import { captureWhenVisible } from '../support/captureState';
 import { expect, test, type OpenDevice } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import { seedPro } from '../support/pro';
 import { getProjectCard, pressProjectMenuItem } from '../support/projects';
 import { refreshShare } from '../support/results';
@@ -44,8 +44,7 @@ async function seedLongestTexts(openDevice: OpenDevice, server: DevServer) {
   await refreshShare(host, projectId);
 
   async function captureWithText(state: string, expectedText: string): Promise<void> {
-    await expect(host.page.getByText(expectedText).filter({ visible: true }).last()).toBeVisible();
-    await captureState(host.page, 'longest-texts', state);
+    await captureWhenVisible(host.page, 'longest-texts', state, expectedText);
   }
   return { device: host, page: host.page, projectId, photoId, code, captureWithText };
 }

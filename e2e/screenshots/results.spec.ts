@@ -2,7 +2,7 @@ import type { DevServer } from '@shortroll/dev-server';
 
 import { captureState } from '../support/captureState';
 import { expect, test, type OpenDevice } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import { castVotePattern, getShortlistRow, refreshShare, submitTarget } from '../support/results';
 import { openSharingHost } from '../support/reviewer';
 import { seedProject } from '../support/seedProject';

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
-import { dragPhoto, expectCurrentPhoto, getButton, selectFilter, tapPhoto } from '../support/pager';
+import { getButton } from '../support/getButton';
+import { dragPhoto, expectCurrentPhoto, selectFilter, tapPhoto } from '../support/pager';
 import { seedProject } from '../support/seedProject';
 
 const FILTER_NAMES = {

@@ -1,6 +1,6 @@
 import { captureState, captureWhenVisible } from '../support/captureState';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import { seedProject } from '../support/seedProject';
 import { joinAsReviewer, seedSession, seedShare } from '../support/sharing';
 

@@ -2,10 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { waitForStableScreen } from './waitForStableScreen';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getCurrentPhoto(page: Page): Locator {
   return page.getByRole('img', { name: /^Photo [\d,]+ of/ });
 }

@@ -3,7 +3,7 @@ import type { DevServer } from '@shortroll/dev-server';
 
 import type { Device } from './device';
 import type { OpenDevice } from './fixtures';
-import { getButton } from './pager';
+import { getButton } from './getButton';
 import { seedProject, type ProjectSeed } from './seedProject';
 import { seedSession, seedShare } from './sharing';
 

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/ui';
 import { RADII, SIZES, SPACING } from '@/theme';
 
+import { THUMBNAIL_SIZE } from './StripThumbnail';
+
 const CHIP_WIDTHS = [68, 116, 76];
 const THUMBNAIL_COUNT = 5;
-const THUMBNAIL_SIZE = 40;
 
 export function PagerSkeleton(): ReactNode {
   return (

@@ -8,7 +8,7 @@ import { createThemedStyles, SIZES } from '@/theme';
 export const STRIP_CELL_WIDTH = SIZES.touchTarget;
 export const STRIP_HEIGHT = 60;
 
-const THUMBNAIL_SIZE = 40;
+export const THUMBNAIL_SIZE = 40;
 const CURRENT_SCALE = 1.25;
 const CURRENT_OUTLINE_SIZE = 58;
 /** How far the other thumbnails move away from the enlarged one. */
