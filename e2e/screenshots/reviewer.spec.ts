@@ -2,7 +2,7 @@ import type { DevServer } from '@shortroll/dev-server';
 
 import { captureState } from '../support/captureState';
 import { expect, test, type OpenDevice } from '../support/fixtures';
-import { getButton } from '../support/pager';
+import { getButton } from '../support/getButton';
 import {
   expectPreviewLoaded,
   listCachedFiles,
@@ -148,7 +148,7 @@ test('accessibility: reviewer rounds and shortlist', async ({ openDevice, server
 
   await page.evaluate(
     (input) => window.services.sharing.startRound(input.projectId, input.photoIds),
-    { projectId, photoIds: photoIds.slice(COMMENTED_PHOTO_INDEX, 10) },
+    { projectId, photoIds: photoIds.slice(COMMENTED_PHOTO_INDEX, 8) },
   );
   await refreshJoinedReviews(device);
   await expect(getButton(page, 'Start round 2')).toBeVisible();
@@ -159,6 +159,7 @@ test('accessibility: reviewer rounds and shortlist', async ({ openDevice, server
   await captureState(page, 'reviewer', 'round-banner');
 
   await getButton(page, 'Round 2 is waiting').click();
+  await getButton(page, 'Show photo 4').click();
   await expect(page.getByText('You voted Keep before')).toBeVisible();
   await captureState(page, 'reviewer', 'round-voting');
 

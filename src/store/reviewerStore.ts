@@ -60,9 +60,18 @@ export function findUnvotedPhotoId(state: VoteSource, photoIds: readonly string[
   return photoIds.find((photoId) => getOwnDecision(state, photoId) === 'undecided') ?? null;
 }
 
-/** The phone knows the photos of the first round and of the current one. */
+/** Returns the vote from before the listed round that still stands, if any. */
+export function findEarlierVote(state: VoteSource, photoId: string): OwnVote['value'] {
+  const vote = state.votesByPhotoId.get(photoId);
+  return vote && vote.roundNumber < state.listedRoundNumber ? vote.value : null;
+}
+
+/**
+ * The phone knows the photos of the first round and of the current one. A later round starts with
+ * the photos that have no earlier vote, because a repeated vote adds none to a photo that needs one.
+ */
 export function listRoundPhotoIds(
-  { review, photosById }: StoredReview,
+  { review, photosById, votesByPhotoId }: StoredReview,
   roundNumber: number,
 ): string[] {
   const photoIds = [...photosById.keys()];
@@ -70,7 +79,13 @@ export function listRoundPhotoIds(
     return photoIds;
   }
   const roundPhotoIds = new Set(roundNumber === review.roundNumber ? review.roundPhotoIds : []);
-  return photoIds.filter((photoId) => roundPhotoIds.has(photoId));
+  const listedIds = photoIds.filter((photoId) => roundPhotoIds.has(photoId));
+  const hasEarlierVote = (photoId: string): boolean =>
+    findEarlierVote({ votesByPhotoId, listedRoundNumber: roundNumber }, photoId) !== null;
+  return [
+    ...listedIds.filter((photoId) => !hasEarlierVote(photoId)),
+    ...listedIds.filter(hasEarlierVote),
+  ];
 }
 
 export function listShortlistPhotos({ review, photosById }: StoredReview): JoinedPhoto[] {

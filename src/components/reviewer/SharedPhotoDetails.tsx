@@ -1,4 +1,3 @@
-import type { VoteValue } from '@shortroll/contract';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,17 +7,12 @@ import { useOpenReviewRoute } from '@/hooks/reviewer/useOpenReviewRoute';
 import { usePhotoNotes, useReviewerState } from '@/hooks/reviewer/useReviewerSession';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useTranslation } from '@/i18n';
-import { FIRST_ROUND_NUMBER, type ReviewerState } from '@/store/reviewerStore';
+import { findEarlierVote, FIRST_ROUND_NUMBER } from '@/store/reviewerStore';
 import { SPACING } from '@/theme';
 
 import { HostHintCard, NoteExcerptCard } from './CommentCards';
 
 const BADGE_ROW_HEIGHT = 32;
-
-function findEarlierVote(state: ReviewerState, photoId: string): VoteValue | null {
-  const vote = state.votesByPhotoId.get(photoId);
-  return vote && vote.roundNumber < state.listedRoundNumber ? vote.value : null;
-}
 
 /** Keeps its height when it is empty, so that the photo does not resize from one card to the next. */
 function BadgeRow({ photoId }: { photoId: string }): ReactNode {

@@ -104,6 +104,10 @@ export const reviewerMessages: Translations['reviewer'] = {
       other:
         'Der Host bittet um einen zweiten Blick auf %{count} Fotos. Deine bisherigen Stimmen zählen, bis du sie änderst.',
     },
+    firstVoteMessage: {
+      one: 'Der Host braucht deine Stimme zu %{count} Foto, um sich zu entscheiden.',
+      other: 'Der Host braucht deine Stimme zu %{count} Fotos, um sich zu entscheiden.',
+    },
   },
   shortlist: {
     title: 'Die Auswahl',

@@ -98,6 +98,10 @@ export const reviewerMessages = {
       other:
         'The host would like another look at %{count} photos. Your earlier votes count until you change them.',
     },
+    firstVoteMessage: {
+      one: 'The host needs your vote on %{count} photo to settle the shortlist.',
+      other: 'The host needs your vote on %{count} photos to settle the shortlist.',
+    },
   },
   shortlist: {
     title: 'The shortlist',

@@ -102,6 +102,10 @@ export const reviewerMessages: Translations['reviewer'] = {
       other:
         'El anfitrión pide otro vistazo a %{count} fotos. Tus votos anteriores cuentan hasta que los cambies.',
     },
+    firstVoteMessage: {
+      one: 'El anfitrión necesita tu voto en %{count} foto para decidir.',
+      other: 'El anfitrión necesita tu voto en %{count} fotos para decidir.',
+    },
   },
   shortlist: {
     title: 'La selección',

@@ -96,6 +96,9 @@ export const reviewerMessages: Translations['reviewer'] = {
       other:
         '호스트가 사진 %{count}장을 한 번 더 봐 달라고 했어요. 바꾸기 전까지는 이전 투표가 유지돼요.',
     },
+    firstVoteMessage: {
+      other: '호스트가 최종 선택을 위해 사진 %{count}장에 투표해 달라고 했어요.',
+    },
   },
   shortlist: {
     title: '최종 선택',
