@@ -69,7 +69,6 @@ export function DraftScreen(): ReactNode {
       <OverviewLoader title={t('results.draft.title')}>
         {({ reviewers }) => (
           <DraftView
-            key={targetCount}
             targetCount={targetCount}
             reviewerCount={reviewers.length}
             onEditTarget={() => setIsEditingTarget(true)}

@@ -1,7 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { countVotes } from '@/services/results/classification';
-import { createDraft, listAdjustedChanges, type Draft } from '@/services/results/draft';
+import {
+  createDraft,
+  listAdjustedChanges,
+  toggleAdjustment,
+  type Draft,
+  type DraftAdjustments,
+} from '@/services/results/draft';
 import { listPhotos } from '@/store/projectStore';
 
 import { useDecisionActions } from '../review/useDecisionActions';
@@ -27,16 +33,20 @@ export interface DraftEditor {
   undoDraft: () => void;
 }
 
-/** Drafts from the photos as they were at mount, so that arriving votes do not move the preview. */
+/**
+ * Drafts from the photos and reviewers as they were at mount, so that arriving votes do not move
+ * the preview. A new `targetCount` gives a new draft, to which the host's adjustments still apply.
+ */
 export function useDraftEditor(targetCount: number, reviewerCount: number): DraftEditor {
   const { haptics } = useServices().platform;
   const store = useProjectStore();
   const { applyDecisions, undoLastStep } = useDecisionActions();
-  const [photos] = useState(() => listPhotos(store.getState()));
-  const [draft] = useState(() => createDraft({ photos, targetCount, reviewerCount }));
-  const [toggledIds, setToggledIds] = useState<ReadonlySet<string>>(new Set());
+  const [snapshot] = useState(() => ({ photos: listPhotos(store.getState()), reviewerCount }));
+  const { photos } = snapshot;
+  const draft = useMemo(() => createDraft({ ...snapshot, targetCount }), [snapshot, targetCount]);
+  const [adjustments, setAdjustments] = useState<DraftAdjustments>(new Map());
   const [isApplied, setIsApplied] = useState(false);
-  const changes = useMemo(() => listAdjustedChanges(draft, toggledIds), [draft, toggledIds]);
+  const changes = useMemo(() => listAdjustedChanges(draft, adjustments), [draft, adjustments]);
   const changedIds = useMemo(() => new Set(changes.map(({ photoId }) => photoId)), [changes]);
   const keptCount = photos.filter((photo) => photo.decision === 'keep').length;
   const resultingCount = keptCount + (draft.decision === 'keep' ? changes.length : -changes.length);
@@ -44,13 +54,9 @@ export function useDraftEditor(targetCount: number, reviewerCount: number): Draf
   const togglePhoto = useCallback(
     (photoId: string) => {
       haptics.playEffect('selection');
-      setToggledIds((currentIds) => {
-        const nextIds = new Set(currentIds);
-        const wasToggled = nextIds.delete(photoId);
-        return wasToggled ? nextIds : nextIds.add(photoId);
-      });
+      setAdjustments((current) => toggleAdjustment(draft, current, photoId));
     },
-    [haptics],
+    [draft, haptics],
   );
 
   const { runAction: applyDraft } = useAsyncAction(async () => {
@@ -72,7 +78,7 @@ export function useDraftEditor(targetCount: number, reviewerCount: number): Draf
     changedIds,
     resultingCount,
     hasShortfall: keptCount + draft.changes.length < targetCount && resultingCount < targetCount,
-    isAdjusted: toggledIds.size > 0,
+    isAdjusted: adjustments.size > 0,
     isApplied,
     togglePhoto,
     applyDraft,

@@ -59,13 +59,32 @@ export function createDraft(input: DraftInput): Draft {
     : draftAdditions(input, keptPhotos);
 }
 
-/** Returns the draft's changes without those in `toggledIds`, plus the alternatives that are in it. */
+/** For each photo that the host has toggled, whether its decision changes. */
+export type DraftAdjustments = ReadonlyMap<string, boolean>;
+
+/** Drops the photo's entry when the toggle returns it to what `draft` proposes. */
+export function toggleAdjustment(
+  draft: Draft,
+  adjustments: DraftAdjustments,
+  photoId: string,
+): DraftAdjustments {
+  const isProposed = draft.changes.some((change) => change.photoId === photoId);
+  const isChanged = !(adjustments.get(photoId) ?? isProposed);
+  const nextAdjustments = new Map(adjustments);
+  if (isChanged === isProposed) {
+    nextAdjustments.delete(photoId);
+  } else {
+    nextAdjustments.set(photoId, isChanged);
+  }
+  return nextAdjustments;
+}
+
 export function listAdjustedChanges(
   { decision, changes, alternativeIds }: Draft,
-  toggledIds: ReadonlySet<string>,
+  adjustments: DraftAdjustments,
 ): DecisionChange[] {
   return [
-    ...changes.map(({ photoId }) => photoId).filter((photoId) => !toggledIds.has(photoId)),
-    ...alternativeIds.filter((photoId) => toggledIds.has(photoId)),
+    ...changes.map(({ photoId }) => photoId).filter((photoId) => adjustments.get(photoId) ?? true),
+    ...alternativeIds.filter((photoId) => adjustments.get(photoId) ?? false),
   ].map((photoId) => ({ photoId, decision }));
 }

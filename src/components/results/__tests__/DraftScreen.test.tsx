@@ -29,6 +29,18 @@ describe('DraftScreen', () => {
     expect(listDecisions()).toEqual(['keep', 'undecided', 'undecided', 'keep']);
   });
 
+  it('keeps the adjustments when the target changes', async () => {
+    const { listDecisions } = await renderDraft();
+    await togglePhoto('Photo 3');
+    await pressButton('Target');
+    fireEvent.changeText(screen.getByDisplayValue('2'), '3');
+    await pressButton('Continue');
+
+    await pressButton('Apply draft');
+
+    expect(listDecisions()).toEqual(['keep', 'undecided', 'undecided', 'keep']);
+  });
+
   it('skips kept photos above the target', async () => {
     const { listDecisions } = await renderDraft({ decisions: ['keep', 'keep', 'keep'] });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { Photo, PhotoHint } from '@/database/photoRepository';
 
-import { createDraft, listAdjustedChanges } from '../draft';
+import { createDraft, listAdjustedChanges, toggleAdjustment } from '../draft';
 import { createHint, createPhotos, createVotes } from './testPhotos';
 
 const GROUP_HINT = createHint({ similarGroup: 'burst', rankInGroup: 1 });
@@ -131,8 +131,23 @@ describe('listAdjustedChanges', () => {
   it('replaces a toggled change with a toggled alternative', () => {
     const draft = createTestDraft(1, [createVotes(2, 0), {}]);
 
-    const changes = listAdjustedChanges(draft, new Set(['p0', 'p1']));
+    const changes = listAdjustedChanges(
+      draft,
+      new Map([
+        ['p0', false],
+        ['p1', true],
+      ]),
+    );
 
     expect(changes).toEqual([{ photoId: 'p1', decision: 'keep' }]);
+  });
+});
+
+describe('toggleAdjustment', () => {
+  it('leaves no adjustment after a second toggle', () => {
+    const draft = createTestDraft(1, [{}]);
+    const adjustments = toggleAdjustment(draft, new Map(), 'p0');
+
+    expect(toggleAdjustment(draft, adjustments, 'p0')).toEqual(new Map());
   });
 });
