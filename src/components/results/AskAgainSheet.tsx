@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { PhotoSample } from '@/components/share/PhotoSample';
+import { PhotoSample } from '@/components/photo/PhotoSample';
 import { SyncNotice } from '@/components/share/SyncNotice';
 import { Button, Notice, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
 import { useShareAccess } from '@/hooks/results/useShareAccess';
@@ -39,10 +39,6 @@ export function AskAgainSheet({
   const isPublished = Boolean(overview.share?.shortlistPhotoIds);
   const roundStart = useShareAction(
     async () => {
-      if (isPublished) {
-        // A reviewer's app opens on a published shortlist, which would hide the round.
-        await sharing.unpublishShortlist(projectId);
-      }
       await sharing.startRound(projectId, photoIds);
       onClose();
     },

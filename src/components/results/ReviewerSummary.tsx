@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { describeRound } from '@/components/share/describeRound';
 import { ReviewerRow } from '@/components/share/ReviewerRow';
 import { AvatarStack, RowGroup, Sheet, Text, Touchable } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -17,12 +18,7 @@ export function ReviewerSummary({ overview }: { overview: ResultsOverview }): Re
     return avatars;
   }
 
-  const { roundNumber, roundPhotoIds } = share;
-  const isFirstRound = roundNumber === 1;
-  const photoCount = isFirstRound ? sharedPhotoIds.length : roundPhotoIds.length;
-  const title = t(isFirstRound ? 'share.reviewers.title' : 'share.reviewers.roundTitle', {
-    roundNumber,
-  });
+  const { title, photoCount } = describeRound(t, share, sharedPhotoIds.length);
   const finishedLabel = t('results.summary.finished', {
     finishedCount: reviewers.filter((reviewer) => reviewer.isFinished).length,
     reviewerCount: reviewers.length,

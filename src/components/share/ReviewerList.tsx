@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import type { ShareOverview } from '@/services/sharing/shareOverview';
 
+import { describeRound } from './describeRound';
 import { ReviewerRow } from './ReviewerRow';
 
 const COLLAPSED_ROW_COUNT = 6;
@@ -30,9 +31,7 @@ export function ReviewerList({ share, overview }: ReviewerListProps): ReactNode 
   );
 
   const { reviewers } = overview;
-  const { roundNumber } = share;
-  const isFirstRound = roundNumber === 1;
-  const photoCount = isFirstRound ? overview.photoIds.length : share.roundPhotoIds.length;
+  const { title, photoCount } = describeRound(t, share, overview.photoIds.length);
   const visibleReviewers = isExpanded ? reviewers : reviewers.slice(0, COLLAPSED_ROW_COUNT);
   const selectedReviewer = reviewers.find((reviewer) => reviewer.id === selectedId);
 
@@ -44,11 +43,7 @@ export function ReviewerList({ share, overview }: ReviewerListProps): ReactNode 
 
   return (
     <>
-      <RowGroup
-        title={t(isFirstRound ? 'share.reviewers.title' : 'share.reviewers.roundTitle', {
-          roundNumber,
-        })}
-      >
+      <RowGroup title={title}>
         {reviewers.length === 0 && (
           <Row
             icon="people-outline"

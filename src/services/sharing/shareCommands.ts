@@ -13,7 +13,7 @@ export interface ShareCommands {
   rotateInvitation(projectId: string): Promise<void>;
   /** Also deletes the reviewer's votes and notes. */
   removeReviewer(projectId: string, reviewerId: string): Promise<void>;
-  /** Starts the next round. Ignores those of `photoIds` that reviewers cannot see. */
+  /** Also unpublishes the shortlist. Ignores those of `photoIds` that reviewers cannot see. */
   startRound(projectId: string, photoIds: readonly string[]): Promise<void>;
   /** Ignores those of `photoIds` that reviewers cannot see. */
   publishShortlist(projectId: string, photoIds: readonly string[]): Promise<void>;
