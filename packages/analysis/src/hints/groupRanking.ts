@@ -9,7 +9,9 @@ import type { TimedPhoto } from './timeline';
 const CLOSED_EYES_PENALTY = 0.3;
 const SMILE_PENALTY = -0.1;
 /** A frame with less excess penalty than this is as good as the best one. */
-const MIN_SKIP_PENALTY = 0.08;
+const MIN_REPORTED_PENALTY = 0.08;
+/** Reframing alone changes the blurScore of a sharp scene by about 0.1. */
+const MIN_SKIP_PENALTY = 0.18;
 
 const CRITERIA = ['blur', 'faceBlur', 'closedEyes', 'smiles'] as const;
 type Criterion = (typeof CRITERIA)[number];
@@ -98,13 +100,14 @@ function recommendOtherFrame(best: ScoredFrame, frame: ScoredFrame): Recommendat
   if (frame.defect) {
     return { suggestion: 'skip', reason: frame.defect };
   }
-  if (frame.totalPenalty - best.totalPenalty < MIN_SKIP_PENALTY) {
+  const excessPenalty = frame.totalPenalty - best.totalPenalty;
+  if (excessPenalty < MIN_REPORTED_PENALTY) {
     return { suggestion: 'none', reason: 'similar_to_best' };
   }
   const criterion = findDecidingCriterion(best, frame);
   const isReplaceable = isSimilarPair(best.photo, frame.photo) && !hasFewerFaces(best, frame);
   // A kiss or a serious portrait has fewer smiles on purpose.
-  const isSkipped = isReplaceable && criterion !== 'smiles';
+  const isSkipped = isReplaceable && excessPenalty >= MIN_SKIP_PENALTY && criterion !== 'smiles';
   return { suggestion: isSkipped ? 'skip' : 'none', reason: CRITERION_REASONS[criterion].other };
 }
 

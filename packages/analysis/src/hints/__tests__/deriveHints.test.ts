@@ -60,6 +60,7 @@ describe('deriveHints in a similar group', () => {
 
   it.each([
     [{ blurScore: 0.22 }, 'keep: sharpest_in_group', 'none: similar_to_best'],
+    [{ blurScore: 0.3 }, 'keep: sharpest_in_group', 'none: softer_than_best'],
     [{ blurScore: 0.4 }, 'keep: sharpest_in_group', 'skip: softer_than_best'],
     [{ blurScore: 0.7, smilingFaceCount: 9 }, 'keep: sharpest_in_group', 'skip: blurry'],
     [{ faceBlurScore: 0.5 }, 'keep: sharpest_faces_in_group', 'skip: softer_than_best'],
