@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
-import { expectCurrentPhoto, getButton, swipePhoto } from './support/pager';
+import { getButton } from './support/getButton';
+import { runDeviceAnalysis } from './support/hints';
+import { expectCurrentPhoto, swipePhoto } from './support/pager';
 import { seedPro } from './support/pro';
 import { seedProject } from './support/seedProject';
 
@@ -62,6 +64,34 @@ test('the host swipes during an on-device run, which resumes after a restart', a
   await device.updateSettings({ stalledAssetIds: [] });
 
   await expect(page.getByRole('radio', { name: 'Flagged blurry 1' })).toBeVisible();
+});
+
+test('a double tap on the start button does not stop the run', async ({ openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  const { projectId } = await seedProject(device, { filenamePrefix: 'trip_05', photoCount: 1 });
+  await device.pushRoute(`/projects/${projectId}`);
+  await getButton(page, 'AI review').click();
+
+  await getButton(page, 'Check 1 photo').dblclick();
+
+  await expect(page.getByRole('radio', { name: 'Flagged blurry 1' })).toBeVisible();
+});
+
+test('the suggestion is below a photo that fills the pager', async ({ openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  const { projectId } = await seedProject(device, { filenamePrefix: 'trip_05', photoCount: 1 });
+  await runDeviceAnalysis(page, projectId);
+  await page.setViewportSize({ width: 390, height: 568 });
+
+  await device.pushRoute(`/projects/${projectId}`);
+
+  const suggestion = page.getByText('AI: skip · Looks blurry');
+  await expect(async () => {
+    const photoBox = (await page.getByTestId('current-card').boundingBox())!;
+    expect((await suggestion.boundingBox())!.y).toBeGreaterThan(photoBox.y + photoBox.height);
+  }).toPass();
 });
 
 test('a redeemer deletes cloud data without signing in', async ({ openDevice, server }) => {

@@ -39,7 +39,10 @@ function KeepReviewingButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNo
   );
 }
 
-/** The footer's buttons for the selected source. */
+/**
+ * The footer's buttons for the selected source. Stop never takes the start button's position, where
+ * it would receive the second tap of a double tap.
+ */
 export function RunActions({
   projectId,
   source,
@@ -55,20 +58,20 @@ export function RunActions({
   if (run?.status === 'running') {
     return (
       <>
-        <KeepReviewingButton />
         <StopButton projectId={projectId} source={source} />
+        <KeepReviewingButton />
       </>
     );
   }
   if (run?.status === 'interrupted' && source === 'cloud') {
     return (
       <>
+        <StopButton projectId={projectId} source={source} />
         <Button
           label={t('common.retry')}
           isDisabled={startButton.isDisabled}
           onPress={() => cloudAnalysis.resumeAnalysis(projectId)}
         />
-        <StopButton projectId={projectId} source={source} />
       </>
     );
   }

@@ -1,28 +1,46 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PhotoHint } from '@/database/photoRepository';
-import { SPACING } from '@/theme';
+import { Icon, Text } from '@/components/ui';
+import { usePhoto } from '@/hooks/useProjectStore';
+import { useTranslation } from '@/i18n';
+import { MAX_FONT_SCALES, SPACING, TYPOGRAPHY } from '@/theme';
 
-import { SuggestionBadge } from './SuggestionBadge';
+import { describeSuggestion } from './describeSuggestion';
 
-/** Sits above its parent and takes no space, so that the photo never moves for it. */
-export function PhotoSuggestion({ hint }: { hint: PhotoHint }): ReactNode {
+/** A caption below the photo. Every analysed photo reserves its height, so all have one size. */
+export function PhotoSuggestion({ photoId }: { photoId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { hint, notCheckedCause } = usePhoto(photoId);
+  if (hint === null && notCheckedCause === null) {
+    return null;
+  }
+  const label = hint && describeSuggestion(t, hint);
+  const height = TYPOGRAPHY.small.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.small);
+
   return (
-    <View style={styles.suggestion}>
-      <SuggestionBadge suggestion={hint.suggestion} reason={hint.reason} />
+    <View style={[styles.caption, { height }]}>
+      {label !== null && (
+        <>
+          <Icon name="sparkles" size={13} color="accentText" />
+          <Text variant="small" weight="medium" numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestion: {
-    position: 'absolute',
-    right: 0,
-    bottom: '100%',
-    left: 0,
+  caption: {
+    flexDirection: 'row',
     alignItems: 'center',
-    padding: SPACING.sm,
-    pointerEvents: 'none',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
   },
+  label: { flexShrink: 1 },
 });
