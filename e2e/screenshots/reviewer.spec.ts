@@ -154,7 +154,7 @@ test('accessibility: reviewer rounds and shortlist', async ({ openDevice, server
   await expect(getButton(page, 'Start round 2')).toBeVisible();
   await captureState(page, 'reviewer', 'round-waiting');
 
-  await getButton(page, 'See all photos').click();
+  await getButton(page, 'Show all photos').click();
   await expectPreviewLoaded(page);
   await captureState(page, 'reviewer', 'round-banner');
 

@@ -59,7 +59,9 @@ export function PrivacyScreen(): ReactNode {
                 </View>
               }
               label={t(`settings.privacy.${name}.title`)}
-              description={t(`settings.privacy.${name}.message`, { longEdge: PREVIEW_LONG_EDGE })}
+              description={t(`settings.privacy.${name}.message`, {
+                longEdge: String(PREVIEW_LONG_EDGE),
+              })}
             />
           ))}
         </RowGroup>

@@ -77,7 +77,7 @@ export const reviewerMessages: Translations['reviewer'] = {
     finishAndTell: 'Dem Host Bescheid geben',
     voteOnRemaining: { one: 'Noch %{count} Foto bewerten', other: 'Noch %{count} Fotos bewerten' },
     startRound: 'Runde %{roundNumber} starten',
-    showAllPhotos: 'Alle Fotos ansehen',
+    showAllPhotos: 'Alle Fotos anzeigen',
     showShortlist: 'Auswahl ansehen',
     enterCode: 'Neuen Code eingeben',
   },

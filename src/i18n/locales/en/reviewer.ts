@@ -69,7 +69,7 @@ export const reviewerMessages = {
     finishAndTell: 'Finish and tell the host',
     voteOnRemaining: { one: 'Vote on %{count} more photo', other: 'Vote on %{count} more photos' },
     startRound: 'Start round %{roundNumber}',
-    showAllPhotos: 'See all photos',
+    showAllPhotos: 'Show all photos',
     showShortlist: 'See the shortlist',
     enterCode: 'Enter a new code',
   },
