@@ -10,7 +10,7 @@ export const commonMessages: Translations['common'] = {
   undo: '실행 취소',
   retry: '다시 시도',
   keep: '남기기',
-  skip: '넘기기',
+  skip: '건너뛰기',
   loading: '불러오는 중',
   photoCount: { other: '사진 %{count}장' },
   tabs: {

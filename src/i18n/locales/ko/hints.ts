@@ -1,7 +1,7 @@
 import type { Translations } from '../../messageTypes';
 
 export const hintsMessages: Translations['hints'] = {
-  suggestion: { keep: 'AI: 남기기', skip: 'AI: 넘기기', none: 'AI 힌트' },
+  suggestion: { keep: 'AI: 남기기', skip: 'AI: 건너뛰기', none: 'AI 힌트' },
   reasons: {
     blurry: '흐릿해 보여요',
     soft_face: '얼굴 초점이 흐려요',
@@ -116,7 +116,7 @@ export const hintsMessages: Translations['hints'] = {
     choiceLabel: '남길 사진',
     suggested: '추천 · %{reason}',
     gestures: '탭해서 선택 · 두 손가락으로 함께 확대',
-    keepChosen: '이것만 남기고 나머지 넘기기',
+    keepChosen: '이 사진만 남기기',
     keepBoth: '둘 다 남기기',
     keepAll: '%{photoCount}장 모두 남기기',
     previousGroup: '이전 그룹',

@@ -11,12 +11,12 @@ export const historyMessages: Translations['history'] = {
     },
     all: {
       title: '아직 아무 일도 없었어요',
-      message: '사진을 남기거나 넘기면 이 프로젝트의 기록이 시작돼요.',
+      message: '사진을 남기거나 건너뛰면 이 프로젝트의 기록이 시작돼요.',
       action: '사진 고르기',
     },
     decision: {
       title: '아직 결정이 없어요',
-      message: '남기거나 넘긴 사진이 여기에 나와요.',
+      message: '남기거나 건너뛴 사진이 여기에 나와요.',
       action: '사진 고르기',
     },
     vote: {
@@ -36,15 +36,15 @@ export const historyMessages: Translations['history'] = {
     },
   },
   decision: {
-    keptAndSkipped: '%{keep}장 남김, %{skip}장 넘김',
+    keptAndSkipped: '%{keep}장 남김, %{skip}장 건너뜀',
     title: {
       keep: { other: '%{count}장 남김' },
-      skip: { other: '%{count}장 넘김' },
+      skip: { other: '%{count}장 건너뜀' },
       undone: { other: '결정 %{count}개 되돌림' },
       withdrawn: { other: '결정 %{count}개 지움' },
     },
     counts: { undone: '%{photoCount}개 되돌림', withdrawn: '결정 %{photoCount}개 지움' },
-    outcomes: { keep: '남김', skip: '넘김', undone: '되돌림', withdrawn: '결정 지움' },
+    outcomes: { keep: '남김', skip: '건너뜀', undone: '되돌림', withdrawn: '결정 지움' },
     none: '미정',
   },
   vote: {
@@ -54,7 +54,7 @@ export const historyMessages: Translations['history'] = {
     withdrawnCount: '%{photoCount}표 취소',
     outcomes: {
       keep: '남기기에 투표',
-      skip: '넘기기에 투표',
+      skip: '건너뛰기에 투표',
       undone: '되돌림',
       withdrawn: '투표 취소',
     },

@@ -18,7 +18,7 @@ export const projectsMessages: Translations['projects'] = {
   },
   counts: {
     kept: { other: '남김 %{count}' },
-    skipped: { other: '넘김 %{count}' },
+    skipped: { other: '건너뜀 %{count}' },
     undecided: { other: '미정 %{count}' },
     progress: '%{percent} 결정됨',
   },

@@ -1,9 +1,9 @@
 import type { Translations } from '../../messageTypes';
 
 export const reviewMessages: Translations['review'] = {
-  decision: { keep: '남김', skip: '넘김', undecided: '미정' },
+  decision: { keep: '남김', skip: '건너뜀', undecided: '미정' },
   photoLabel: '사진 %{position}, %{decision}',
-  tally: '남기기 %{keepCount}표, 넘기기 %{skipCount}표',
+  tally: '남기기 %{keepCount}표, 건너뛰기 %{skipCount}표',
   asset: {
     missing: {
       title: '원본 없음',
@@ -39,8 +39,8 @@ export const reviewMessages: Translations['review'] = {
   },
   tutorial: {
     keep: '오른쪽으로 밀면\n남기기',
-    skip: '왼쪽으로 밀면\n넘기기',
-    message: '넘겨도 사진은 삭제되지 않아요.\n두 손가락으로 확대, 탭하면 전체 화면이에요.',
+    skip: '왼쪽으로 밀면\n건너뛰기',
+    message: '건너뛰어도 사진은 삭제되지 않아요.\n두 손가락으로 확대, 탭하면 전체 화면이에요.',
     dismiss: '알겠어요',
   },
   position: '%{position} / %{total}',
@@ -71,20 +71,20 @@ export const reviewMessages: Translations['review'] = {
     all: '전체',
     undecided: '미정',
     kept: '남김',
-    skipped: '넘김',
+    skipped: '건너뜀',
     blurry: '흐린 사진',
     similar: '비슷한 사진',
     hasNotes: '메모 있음',
   },
   empty: {
     all: { title: '아직 사진이 없어요', message: '보관함에서 사진을 추가해 시작해 보세요.' },
-    undecided: { title: '결정할 사진이 없어요', message: '모든 사진을 남기거나 넘겼어요.' },
+    undecided: { title: '결정할 사진이 없어요', message: '모든 사진을 남기거나 건너뛰었어요.' },
     kept: {
       title: '아직 남긴 사진이 없어요',
       message: '마음에 드는 사진을 오른쪽으로 밀어 보세요.',
     },
     skipped: {
-      title: '아직 넘긴 사진이 없어요',
+      title: '아직 건너뛴 사진이 없어요',
       message: '뺄 사진은 왼쪽으로 밀어 보세요. 보관함에는 그대로 있어요.',
     },
     blurry: {
@@ -126,7 +126,7 @@ export const reviewMessages: Translations['review'] = {
     clear: '결정 지우기',
     applied: {
       keep: { other: '%{count}장을 남겼어요' },
-      skip: { other: '%{count}장을 넘겼어요' },
+      skip: { other: '%{count}장을 건너뛰었어요' },
       undecided: { other: '결정 %{count}개를 지웠어요' },
     },
   },

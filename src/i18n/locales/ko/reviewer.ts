@@ -44,7 +44,7 @@ export const reviewerMessages: Translations['reviewer'] = {
   hostName: '호스트',
   noNotes: '아직 메모가 없어요. 작성한 메모는 호스트와 다른 리뷰어가 읽을 수 있어요.',
   photoRemoved: '더 이상 공유되지 않아요',
-  earlierVote: { keep: '이전 투표: 남기기', skip: '이전 투표: 넘기기' },
+  earlierVote: { keep: '이전 투표: 남기기', skip: '이전 투표: 건너뛰기' },
   sync: {
     offline: '오프라인',
     savedLocally: '투표는 저장돼요',

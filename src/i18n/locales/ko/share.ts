@@ -5,7 +5,7 @@ export const shareMessages: Translations['share'] = {
   showAi: '리뷰어에게 AI 추천 표시',
   setup: {
     photosTitle: '공유할 사진',
-    scopes: { all: '모든 사진', notSkipped: '넘긴 사진 제외', kept: '남긴 사진만' },
+    scopes: { all: '모든 사진', notSkipped: '건너뛴 사진 제외', kept: '남긴 사진만' },
     optionsTitle: '옵션',
     expiry: '진행 기간',
     previewSize: '미리보기 크기',
