@@ -40,7 +40,7 @@ export function Screen({
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
   const footerHeight = hasFooter ? measuredFooterHeight : 0;
-  const contentInset = hasFooter || isEdgeToEdge ? 0 : insets.bottom;
+  const contentInset = hasFooter || isEdgeToEdge ? 0 : Math.max(insets.bottom, SPACING.xs);
   const footerInset = Math.max(insets.bottom, SPACING.md);
 
   useToastClearance(footerHeight);

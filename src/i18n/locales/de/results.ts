@@ -5,7 +5,7 @@ export const resultsMessages: Translations['results'] = {
   backToResults: 'Zurück zum Ergebnis',
   summary: {
     kept: { one: 'behalten', other: 'behalten' },
-    keptOfTarget: 'von %{targetCount} behalten',
+    keptOfTarget: 'von %{targetCount}',
     room: { one: 'Platz für %{count} mehr', other: 'Platz für %{count} mehr' },
     excess: { one: '%{count} zu viel', other: '%{count} zu viel' },
     onTarget: 'Genau am Ziel',

@@ -5,7 +5,7 @@ export const resultsMessages: Translations['results'] = {
   backToResults: 'Volver a los resultados',
   summary: {
     kept: { one: 'conservada', other: 'conservadas' },
-    keptOfTarget: 'de %{targetCount} conservadas',
+    keptOfTarget: 'de %{targetCount}',
     room: { one: 'Cabe %{count} más', other: 'Caben %{count} más' },
     excess: { one: 'Sobra %{count}', other: 'Sobran %{count}' },
     onTarget: 'Justo el objetivo',
