@@ -50,7 +50,7 @@ describe('routes with an id', () => {
     const trip = await createTestProject(services, { title: 'Trip' });
     await renderApp({ services, initialUrl: `/projects/${wedding.projectId}/notes` });
 
-    await act(async () => router.push(`/projects/${trip.projectId}/share`));
+    await act(async () => router.push(`/projects/${trip.projectId}/grid`));
 
     expect(await screen.findByText('Trip')).toBeOnTheScreen();
   });
