@@ -107,7 +107,7 @@ export function useZoomGestures({ zoom, viewport, onSingleTap }: ZoomOptions): Z
       });
 
     return { pinch, pan, doubleTap, singleTap };
-  }, [zoom, cardSize, viewport, limitZoom, onSingleTap]);
+  }, [zoom, cardSize, isPinching, viewport, limitZoom, onSingleTap]);
 
   return { isZoomActive, isZoomed, cardSize, gestures };
 }
