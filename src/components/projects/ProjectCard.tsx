@@ -35,7 +35,7 @@ export function ProjectCard({ item, onPress, onMenuPress }: ProjectCardProps): R
 
   return (
     <View>
-      <Touchable onPress={onPress} onLongPress={onMenuPress}>
+      <Touchable feedback="opaqueScale" onPress={onPress} onLongPress={onMenuPress}>
         <ProjectCover item={item} />
         <View style={styles.titleRow}>
           <Text variant="label" numberOfLines={2} style={styles.title}>

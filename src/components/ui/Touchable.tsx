@@ -8,8 +8,11 @@ import {
 } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** `opacity` suits full-width rows and text; `scale` suits buttons, cards and tiles. */
-  feedback?: 'scale' | 'opacity';
+  /**
+   * `opacity` suits full-width rows and text; `scale` suits buttons, cards and tiles. `opaqueScale`
+   * keeps the text contrast of a control that stays pressed during a drag.
+   */
+  feedback?: 'scale' | 'opaqueScale' | 'opacity';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,5 +34,6 @@ export function Touchable({
 
 const pressedStyles = StyleSheet.create({
   scale: { opacity: 0.85, transform: [{ scale: 0.97 }] },
+  opaqueScale: { transform: [{ scale: 0.97 }] },
   opacity: { opacity: 0.55 },
 });
