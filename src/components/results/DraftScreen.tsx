@@ -22,7 +22,8 @@ interface DraftViewProps {
 function DraftView({ reviewerCount, ...previewProps }: DraftViewProps): ReactNode {
   const { t } = useTranslation();
   const editor = useDraftEditor(previewProps.targetCount, reviewerCount);
-  const guard = useDiscardGuard(editor.isAdjusted && !editor.isApplied);
+  const hasPendingChanges = editor.changedIds.size > 0 && !editor.isApplied;
+  const guard = useDiscardGuard(editor.isAdjusted && hasPendingChanges);
 
   if (editor.isApplied) {
     return (
