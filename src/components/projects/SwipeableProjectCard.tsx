@@ -25,19 +25,26 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useRouter();
-  const { haptics } = useServices().platform;
+  const { platform, projectStores } = useServices();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The release that ends a swipe can also be reported as a press on the card.
   const isSwipingRef = useRef(false);
 
-  function openReview(): void {
-    if (!isSwipingRef.current) {
-      router.navigate(item.kind === 'project' ? `/projects/${item.id}` : `/reviews/${item.id}`);
+  async function openReview(): Promise<void> {
+    if (isSwipingRef.current) {
+      return;
     }
+    if (item.kind === 'joinedReview') {
+      router.navigate(`/reviews/${item.id}`);
+      return;
+    }
+    // With the store open, Review renders no skeleton. After a failure it loads and reports itself.
+    await projectStores.openStore(item.id).catch(() => undefined);
+    router.navigate(`/projects/${item.id}`);
   }
 
   function requestDeletion(): void {
-    haptics.playEffect('impact');
+    platform.haptics.playEffect('impact');
     swipeableRef.current?.close();
     onOpenOverlay({ type: 'delete', item });
   }
