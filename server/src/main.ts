@@ -6,6 +6,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { createDependencies } from './dependencies';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
+import { checkSettingPaths } from './settingPaths';
 import { parseSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -30,6 +31,7 @@ function handleProcessErrors(logger: Logger): void {
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
+  await checkSettingPaths(settings);
   const logger = createLogger(settings.LOG_LEVEL);
   handleProcessErrors(logger);
   const dependencies = await createDependencies(settings, logger);
