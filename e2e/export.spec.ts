@@ -97,7 +97,7 @@ test('export: leaving the screen asks first and cancels the export', async ({
   await page.getByRole('button', { name: 'Stop export' }).click();
 
   // Exports run one at a time, so this one completes only if the stalled one has ended.
-  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Projects', exact: true })).toBeVisible();
   await device.pushRoute(`/projects/${projectId}/export`);
   await startExport(page, 'CSV');
   await expect(page.getByText('Your CSV is ready')).toBeVisible();

@@ -33,6 +33,15 @@ describe('list', () => {
     expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   });
 
+  it('replaces the empty state while another screen has focus', async () => {
+    const { services } = await renderApp();
+    await pressButton('Join review');
+
+    await act(() => createTestProject(services, { title: 'Wedding' }));
+
+    expect(screen.queryByText('No projects yet', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('refreshes the joined reviews when the app returns to the foreground', async () => {
     const { services, platform } = await renderOneProject();
     const refreshAllReviews = jest.spyOn(services.joinedReviews, 'refreshAllReviews');
