@@ -27,9 +27,9 @@ const saveImage = jest.fn();
 const readRawPixels = jest.fn();
 
 function createNativeObject<Members extends object>(members: Members) {
-  const release = () => unreleasedObjects.delete(members);
+  const releaseObject = () => unreleasedObjects.delete(members);
   unreleasedObjects.add(members);
-  return Object.assign(members, { release, dispose: release });
+  return Object.assign(members, { release: releaseObject, dispose: releaseObject });
 }
 
 function createManipulatorContext() {
